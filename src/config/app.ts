@@ -1,0 +1,26 @@
+export const APP = { name: 'Sueldo al Peso', slug: 'sueldo-al-peso', version: '0.1.0' } as const;
+
+export const STORAGE_KEYS = {
+  document: 'sueldo-al-peso/document',
+  content: 'sueldo-al-peso/content',
+} as const;
+
+/** Where the published content.json lives. Expo writes `EXPO_PUBLIC_` variables into the bundle. */
+export const CONTENT_URL: string | undefined = process.env.EXPO_PUBLIC_CONTENT_URL;
+
+/** AdMob banner units for production builds. */
+export const BANNER_UNITS: Record<string, string | undefined> = {
+  android: process.env.EXPO_PUBLIC_ADMOB_ANDROID_BANNER_ID,
+  ios: process.env.EXPO_PUBLIC_ADMOB_IOS_BANNER_ID,
+};
+
+/** Either word confirms "Clear all data", in both languages. */
+export const CLEAR_WORDS: readonly string[] = ['DELETE', 'BORRAR'];
+
+/** The one-tap choices of the entry form. */
+export const QUICK_HOURS = [1, 2, 3, 4, 8] as const;
+
+export const TOAST_MS = { plain: 3000, long: 8000 } as const;
+
+/** How often an open app checks whether midnight has passed. */
+export const DAY_CHECK_MS = 60_000;

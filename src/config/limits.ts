@@ -1,0 +1,19 @@
+/** What the app accepts. docs/formats.md states these limits for users. */
+export const LIMITS = {
+  maxPesos: 1_000_000_000,
+  firstYear: 1950,
+  lastYear: 2099,
+  labelLength: 40,
+  noteLength: 200,
+  hours: { min: 0.5, max: 12, step: 0.5 },
+  maxVacationDays: 2000,
+  /** The top rate of the withholding table, which no fixed percentage can pass. */
+  maxWithholdingPct: 39,
+  /** Android cannot read back an AsyncStorage value of about 2 MB or more. */
+  storedBytes: 1_900_000,
+  importBytes: 5_000_000,
+  contentBytes: 1_000_000,
+  contentTimeoutMs: 10_000,
+  /** The most that a yearly figure may plausibly grow in a year. The 2026 minimum wage grew by 23 %. */
+  yearlyGrowth: 1.4,
+} as const;

@@ -1,0 +1,120 @@
+export const locale = {
+  decimalMark: '.',
+  dateJoin: ' ',
+  months: [
+    'January',
+    'February',
+    'March',
+    'April',
+    'May',
+    'June',
+    'July',
+    'August',
+    'September',
+    'October',
+    'November',
+    'December',
+  ],
+  weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+};
+
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  saved: 'Saved',
+  delete: 'Delete',
+  undo: 'Undo',
+  busy: 'One moment…',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  hours: '{{hours, decimal}}\u00a0h',
+  chooseDate: 'Choose a date',
+  clearDate: 'Clear the date',
+  chooseMonth: 'Choose the month',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  tapForWorking: 'Tap any amount to see where it comes from.',
+  legalBasis: 'Legal basis: {{citation}}',
+  discardTitle: 'Leave without saving?',
+  discardBody: 'You will lose what you typed.',
+  discard: 'Leave without saving',
+  keepEditing: 'Stay here',
+};
+
+export const tabs = {
+  Pay: 'Pay',
+  Overtime: 'Overtime',
+  Settlement: 'Settlement',
+  Info: 'Info',
+  Unemployment: 'Unemployment',
+};
+
+export const hourTypes = {
+  daytimeOT: 'Daytime overtime',
+  nightOT: 'Night overtime',
+  night: 'Night surcharge',
+  sunday: 'Sunday/holiday day',
+  sundayDayOT: 'Sunday/holiday overtime day',
+  sundayNightOT: 'Sunday/holiday overtime night',
+};
+
+export const figures = {
+  minWage: 'Minimum wage',
+  transportAllowance: 'Transport allowance',
+  uvt: 'UVT (tax unit)',
+};
+
+export const topics = {
+  salario: 'Pay',
+  jornada: 'Hours',
+  prestaciones: 'Benefits',
+  contrato: 'Contract',
+  reclamos: 'Complaints',
+  desempleo: 'Unemployment',
+};
+
+export const notices = {
+  missingYear: 'The official figures for {{years}} are missing: we use those of {{takenFrom}}.',
+  typedYear: 'Worked out with the figures you typed for {{years}}.',
+  chosenYear: 'Worked out with the parameters of {{year}}, the year you chose in Settings.',
+  belowMinimum:
+    'Your salary is under the {{year}} minimum ({{minWage, money}}). Part time, or raised to the minimum?',
+  belowIntegralFloor: 'Your integral salary is under the legal floor of {{floor, money}}.',
+  stalePercentage: 'Your withholding percentage is from an earlier half-year.',
+};
+
+export const noticeActions = {
+  missingYear: 'Type those of {{year}}',
+  typedYear: 'Check them',
+  chosenYear: 'Change the year',
+  belowMinimum: 'It was raised from {{from, date}}',
+  belowIntegralFloor: 'Update the salary',
+  stalePercentage: 'Recalculate it',
+};
+
+export const errors = {
+  form: 'Check the fields marked in red.',
+  required: 'This is required.',
+  choose: 'Choose one.',
+  pesos: 'Type whole pesos, such as 2.300.000.',
+  tooManyPesos: 'The most allowed is {{max, money}}.',
+  zeroSalary: 'The salary must be more than zero.',
+  decimal: 'Type a number from 0 to {{max}}, such as 7 or 7.5.',
+  hours: 'Type {{min, decimal}} to {{max}} hours, in half hours: 1 or 1.5.',
+  date: 'Choose a date between {{first}} and {{last}}.',
+  tooLong: 'At most {{max}} characters; you have {{length}}.',
+  beforeStart: 'It cannot be before the start date.',
+  repeatedDate: 'Two salaries cannot end on the same day.',
+  raiseAtStart:
+    'A raise begins after the start date. If this was your salary from the start, it is a correction.',
+  raiseBeforeLast: 'The raise must come after your last change of salary.',
+  integralFloor: 'An integral salary must be at least {{floor, money}}.',
+  agreedEndNotLater: 'It must be after your last day of work.',
+  implausible: 'Check the figure: it should be between {{min, money}} and {{max, money}}.',
+  clearWord: 'Type DELETE to confirm.',
+};

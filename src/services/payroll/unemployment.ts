@@ -1,0 +1,50 @@
+import { LAW } from '../../config/law';
+import { line, step, type Line } from './line';
+import { exact, round, sum } from './money';
+import type { Parameters } from './parameters';
+
+/** Every one must hold (Ley 1636/2013 arts. 3, 13, 15). */
+export const CONDITIONS = [
+  'jobEnded',
+  'contributed',
+  'noIncome',
+  'noPension',
+  'notUsedLately',
+  'registered',
+  'training',
+] as const;
+export type Condition = (typeof CONDITIONS)[number];
+
+/** What the user ticked. `lowSalary` decides only the cash payments. */
+export type Checklist = Partial<Record<Condition | 'lowSalary', boolean>>;
+
+export type Verdict =
+  | { eligible: false; reasons: Condition[] }
+  | { eligible: true; cash: { total: Line; payments: Line[] } | null };
+
+const { cashWages, cashShares, cashMaxWages, citation } = LAW.unemployment;
+
+/** The highest last salary that still earns the cash payments. */
+export const cashSalaryLimit = ({ minWage }: Parameters): number => cashMaxWages * minWage;
+
+function cashPayments({ minWage }: Parameters): { total: Line; payments: Line[] } {
+  const payments = cashShares.map((rate) => {
+    const amount = round(exact(cashWages).mul(minWage).mul(exact(rate)));
+    return line(
+      'cashPayment',
+      amount,
+      citation,
+      step('cashPayment', { minWage, wages: cashWages, rate, amount }),
+    );
+  });
+  const total = sum(payments.map(({ amount }) => amount));
+  return { total: line('cashTotal', total, citation, ...payments.flatMap(({ steps }) => steps)), payments };
+}
+
+/** Null while nothing is ticked. */
+export function unemploymentVerdict(checklist: Checklist, parameters: Parameters): Verdict | null {
+  if (!Object.values(checklist).includes(true)) return null;
+  const reasons = CONDITIONS.filter((condition) => !checklist[condition]);
+  if (reasons.length > 0) return { eligible: false, reasons };
+  return { eligible: true, cash: checklist.lowSalary ? cashPayments(parameters) : null };
+}
