@@ -1,0 +1,21 @@
+import type * as Native from './device';
+
+/** A browser keeps no copy of a download. */
+export const removeExports: typeof Native.removeExports = () => undefined;
+
+export const shareFile: typeof Native.shareFile = async ({ name, text, mimeType }) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+};
+
+export const openPicked: typeof Native.openPicked = (asset) => {
+  const file = asset.file as File;
+  return {
+    size: file.size,
+    bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    close: () => URL.revokeObjectURL(asset.uri),
+  };
+};

@@ -1,0 +1,128 @@
+import { parse, unparse } from 'papaparse';
+import { COLUMN_NAMES, DELIMITERS, EXPORT_COLUMNS, HEADER_WITHIN_ROWS } from '../../config/csv';
+import type { EntryFields } from '../persistence/records';
+import { asProblem, Problem } from '../problem';
+import { plainWords } from '../text';
+import { FORMULA_START, readDate, readHours, readKind, readNote } from './csvCells';
+
+/** Without this mark Excel does not read the file as UTF-8, and garbles its accents. */
+const BYTE_ORDER_MARK = '\ufeff';
+const QUOTED_CELL_LENGTH = 40;
+
+export function writeOvertimeCsv(rows: readonly { entry: EntryFields; value: number }[]): string {
+  const data = rows.map(({ entry, value }) => [entry.date, entry.type, entry.hours, entry.note ?? '', value]);
+  // Notes are always quoted, as a spreadsheet that splits on semicolons could start a cell in mid-note.
+  const quotes = EXPORT_COLUMNS.map((column) => column === 'note');
+  const body = unparse(data, { escapeFormulae: FORMULA_START, quotes });
+  return `${BYTE_ORDER_MARK}${EXPORT_COLUMNS.join(',')}\r\n${body}`;
+}
+
+type Row = { cells: string[]; source: string; line: number; badQuotes: boolean };
+
+/** The rows that hold anything, up to `limit`, each with the line of the file on which it starts. */
+function rowsOf(text: string, delimiter: string, limit = Infinity): Row[] {
+  const rows: Row[] = [];
+  let start = 0;
+  let line = 1;
+  parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step: ({ data, errors, meta }, parser) => {
+      const source = text.slice(start, meta.cursor);
+      const cells = data.map((cell) => cell.trim());
+      if (cells.some(Boolean)) rows.push({ cells, source, line, badQuotes: errors.length > 0 });
+      line += source.split('\n').length - 1;
+      start = meta.cursor;
+      if (rows.length >= limit) parser.abort();
+    },
+  });
+  return rows;
+}
+
+type Column = keyof typeof COLUMN_NAMES;
+type Header = { row: Row; delimiter: string; names: string[] };
+const REQUIRED: Column[] = ['date', 'type', 'hours'];
+
+/** A unit or hint in brackets is not part of a column's name. */
+const columnName = (cell: string): string => plainWords(cell.replace(/\(.*\)$/, '')).join(' ');
+
+const nameFor = ({ names }: Header, column: Column): string | undefined =>
+  COLUMN_NAMES[column].find((name) => names.includes(name));
+
+/** The row, under any delimiter, that names the most of the required columns. */
+function findHeader(text: string): Header {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    rowsOf(text, delimiter, HEADER_WITHIN_ROWS).map((row) => ({
+      row,
+      delimiter,
+      names: row.cells.map(columnName),
+    })),
+  );
+  const named = (header: Header): number => REQUIRED.filter((column) => nameFor(header, column)).length;
+  const best = candidates.reduce<Header | undefined>(
+    (a, b) => (a && named(a) >= named(b) ? a : b),
+    undefined,
+  );
+  if (!best || named(best) < REQUIRED.length) throw new Problem('csvHeader', { line: best?.row.line ?? 1 });
+  return best;
+}
+
+function placeOf(header: Header, column: Column): number {
+  const name = nameFor(header, column);
+  if (!name) return -1;
+  const place = header.names.indexOf(name);
+  if (header.names.lastIndexOf(name) !== place)
+    throw new Problem('csvRepeatedColumn', { line: header.row.line, value: name });
+  return place;
+}
+
+/** Reads every entry of a spreadsheet's CSV, or throws a Problem that names the first bad line. */
+export function readOvertimeCsv(file: string): EntryFields[] {
+  const text = file.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  const width = header.names.length;
+  const at = {
+    date: placeOf(header, 'date'),
+    type: placeOf(header, 'type'),
+    hours: placeOf(header, 'hours'),
+    note: placeOf(header, 'note'),
+  };
+
+  /** A repeated header, or a sheet's row of totals. */
+  const isDecoration = ({ cells }: Row): boolean =>
+    !/^\d/.test(cells[at.date] ?? '') &&
+    (cells[at.date] === header.row.cells[at.date] ||
+      [0, at.date, at.type].some((place) => /^(?:sub)?total(?:es)?\b/i.test(cells[place] ?? '')));
+
+  /** Whether "1,5" was typed without quotes between commas, and would be read as 1 hour and a cell "5". */
+  function splitsHours({ cells, source }: Row): boolean {
+    const [hours, next = ''] = cells.slice(at.hours);
+    return /^50?$/.test(next) && source.includes(`${hours},${next}`);
+  }
+
+  function readRow(row: Row): EntryFields {
+    const { cells, line } = row;
+    if (row.badQuotes) throw new Problem('csvQuotes', { line });
+    if (splitsHours(row)) throw new Problem('csvSplitHours', { line });
+    if (cells.slice(width).some(Boolean)) throw new Problem('csvExtraCells', { line });
+    function read<T>(column: Column, reader: (cell: string) => T): T {
+      const cell = cells[at[column]] ?? '';
+      try {
+        return reader(cell);
+      } catch (error) {
+        const { code, details } = asProblem(error);
+        throw new Problem(code, { ...details, line, value: cell.slice(0, QUOTED_CELL_LENGTH) });
+      }
+    }
+    return {
+      date: read('date', readDate),
+      type: read('type', readKind),
+      hours: read('hours', readHours),
+      note: read('note', readNote),
+    };
+  }
+
+  return rowsOf(text, header.delimiter)
+    .filter((row) => row.line > header.row.line && !isDecoration(row))
+    .map(readRow);
+}

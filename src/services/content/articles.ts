@@ -1,0 +1,16 @@
+import { capitalised } from '../format';
+import { language, strings } from '../i18n';
+import type { Article, ArticleText } from './schema';
+
+/** Published articles may have no English text. */
+export const articleText = (article: Article): ArticleText => (language() === 'en' && article.en) || article;
+
+/** Published articles may bring a topic that we have no label for. */
+export const topicLabel = (topic: string): string =>
+  Object.entries(strings().topics).find(([id]) => id === topic)?.[1] ?? capitalised(topic);
+
+export const topicsOf = (articles: readonly Article[]): string[] => [
+  ...new Set(articles.map(({ topic }) => topic)),
+];
+
+export const isSafeLink = (url: string): boolean => /^https:\/\//i.test(url);

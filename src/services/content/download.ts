@@ -1,0 +1,46 @@
+import axios, { isAxiosError } from 'axios';
+import { LIMITS } from '../../config/limits';
+import { asProblem, Problem } from '../problem';
+import { exceedsBytes } from '../text';
+import { checkContent } from './content';
+import type { Content } from './schema';
+
+async function downloadText(url: string, timeoutMs: number): Promise<string> {
+  const request = new AbortController();
+  let stopped: Problem | undefined;
+  const stop = (problem: Problem): void => {
+    stopped = problem;
+    request.abort();
+  };
+  // The `timeout` of axios is an idle timer on iOS, which a slowly dripping body outlasts.
+  const deadline = setTimeout(() => stop(new Problem('contentTimeout')), timeoutMs);
+  try {
+    const { data } = await axios.get<string>(url, {
+      signal: request.signal,
+      responseType: 'text',
+      validateStatus: (status) => status === 200,
+      onDownloadProgress: ({ loaded }) => {
+        if (loaded > LIMITS.contentBytes) stop(new Problem('contentTooLarge'));
+      },
+    });
+    return data;
+  } catch (error) {
+    throw stopped ?? new Problem(isAxiosError(error) && error.response ? 'contentServer' : 'contentOffline');
+  } finally {
+    clearTimeout(deadline);
+  }
+}
+
+/** Fetches and checks the published content.json. Throws a Problem on any failure. */
+export async function downloadContent(
+  url: string,
+  timeoutMs: number = LIMITS.contentTimeoutMs,
+): Promise<Content> {
+  const text = await downloadText(url, timeoutMs);
+  if (exceedsBytes(text, LIMITS.contentBytes)) throw new Problem('contentTooLarge');
+  try {
+    return checkContent(JSON.parse(text));
+  } catch (error) {
+    throw asProblem(error, 'contentInvalid');
+  }
+}

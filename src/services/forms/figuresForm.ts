@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { formatPesosField } from '../format';
+import { t } from '../i18n';
+import type { FigureName, YearFigures } from '../payroll/model';
+import { plausibleRange } from '../payroll/parameterYear';
+import { checked, field, pesos, required } from './fields';
+
+export type FiguresText = Record<FigureName, string>;
+
+const eachFigure = <T>(make: (name: FigureName) => T): Record<FigureName, T> => ({
+  minWage: make('minWage'),
+  transportAllowance: make('transportAllowance'),
+  uvt: make('uvt'),
+});
+
+export const figuresText = (typed: YearFigures | undefined): FiguresText =>
+  eachFigure((name) => (typed ? formatPesosField(typed[name]) : ''));
+
+/** `known` is the nearest year with published figures. */
+export function figuresSchema(year: number, known: YearFigures): v.GenericSchema<FiguresText, YearFigures> {
+  const fields = eachFigure((name) => {
+    const { min, max } = plausibleRange(name, year, known);
+    return field(
+      required(
+        checked(pesos, (amount) => (amount < min || amount > max) && t('errors.implausible', { min, max })),
+      ),
+    );
+  });
+  return v.pipe(
+    v.object(fields),
+    v.transform((figures) => ({ year, ...figures })),
+  );
+}

@@ -1,0 +1,72 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { en } from '../config/strings/en';
+import { es, type Strings } from '../config/strings/es';
+import { formatDate, formatDecimal, formatMoney, formatMonth, formatPercentage } from './format';
+import type { Step } from './payroll/line';
+import { asProblem } from './problem';
+
+type Paths<T> = {
+  [K in keyof T & string]: T[K] extends string
+    ? K extends `${infer Counted}_${'one' | 'other'}`
+      ? Counted
+      : K
+    : T[K] extends readonly unknown[]
+      ? never
+      : `${K}.${Paths<T[K]>}`;
+}[keyof T & string];
+
+export type TextKey = Paths<Strings>;
+export type Language = 'es' | 'en';
+
+const i18n = createInstance();
+
+/** The device's first language if it is English; Spanish for any other. */
+export const language = (): Language => (getLocales()[0]?.languageCode === 'en' ? 'en' : 'es');
+
+let current: Strings = es;
+
+/** The current language's strings, for lists and lookups that need no interpolation. */
+export const strings = (): Strings => current;
+
+export const t = (key: TextKey, values?: Record<string, string | number>): string =>
+  i18n.t(key, values ?? {});
+
+/** The formats that a string can name, as in `{{amount, money}}`. */
+const FORMATS: Record<string, (value: string) => string> = {
+  money: (value) => formatMoney(Number(value)),
+  decimal: (value) => formatDecimal(Number(value), current.locale),
+  rate: (value) => formatPercentage(Number(value) * 100, current.locale),
+  pct: (value) => formatPercentage(Number(value), current.locale),
+  days: (value) => t('common.days', { count: Number(value) }),
+  date: (value) => formatDate(value, current.locale),
+  month: (value) => formatMonth(value, current.locale),
+  line: (value) => i18n.t(`lines.${value}`),
+  kind: (value) => i18n.t(`hourTypes.${value}`),
+};
+
+/** Takes the language from the device. Runs before the first text is shown. */
+export function startI18n(): void {
+  const lng = language();
+  current = lng === 'en' ? en : es;
+  void i18n.init({
+    lng,
+    fallbackLng: false,
+    resources: { [lng]: { translation: current } },
+    initAsync: false,
+    // React Native shows text as text, so there is no markup to escape.
+    interpolation: { escapeValue: false },
+  });
+  for (const [name, format] of Object.entries(FORMATS)) {
+    i18n.services.formatter?.add(name, (value: unknown) => format(String(value)));
+  }
+}
+
+// `replace` keeps stored operands from being read as i18next options.
+export const describeStep = ({ formula, values }: Step): string =>
+  i18n.t(`working.${formula}`, { replace: values });
+
+export function describeError(error: unknown): string {
+  const { code, details } = asProblem(error);
+  return i18n.t(`problems.${code}`, { replace: details });
+}

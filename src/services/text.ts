@@ -1,0 +1,11 @@
+/** Whether the text takes more than `limit` bytes in UTF-8. */
+export const exceedsBytes = (text: string, limit: number): boolean =>
+  text.length > limit || new TextEncoder().encode(text).length > limit;
+
+/** The lower-case words of a text, without accents or punctuation. */
+export const plainWords = (text: string): string[] =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .match(/[a-z0-9]+/g) ?? [];
