@@ -1,0 +1,80 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState, View } from 'react-native';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { DAY_CHECK_MS } from '../config/app';
+import { SIZE } from '../config/theme';
+import { today } from '../services/clock';
+import { startI18n } from '../services/i18n';
+import { session, startAds } from '../services/store/session';
+import { createStore, loadApp, type AppStore } from '../services/store/store';
+import { Navigator } from './navigation/Navigator';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
+import { useAppDispatch, useAppSelector } from './store';
+import { makeStyles, ThemeProvider } from './ui/theme';
+import { ToastProvider } from './ui/Toast';
+
+/** Keeps the store's date right when the app stays open, or comes back, after midnight. */
+function useDayChanges(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const check = (): unknown => dispatch(session.actions.dayChecked(today()));
+    const timer = setInterval(check, DAY_CHECK_MS);
+    const subscription = AppState.addEventListener('change', check);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [dispatch]);
+}
+
+function Root(): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { status, failure } = useAppSelector(
+    (state) => state.userData,
+    (a, b) => a.status === b.status && a.failure === b.failure,
+  );
+  useDayChanges();
+  // After the first screen, which consent must not delay.
+  useEffect(() => {
+    if (status === 'ready') void dispatch(startAds());
+  }, [dispatch, status]);
+  return (
+    <View style={styles.page}>
+      <View style={styles.column}>
+        <ToastProvider>
+          {status === 'ready' && <Navigator />}
+          {failure && <RecoveryScreen failure={failure} />}
+        </ToastProvider>
+      </View>
+    </View>
+  );
+}
+
+function start(): AppStore {
+  startI18n();
+  const store = createStore();
+  void store.dispatch(loadApp());
+  return store;
+}
+
+export function App(): ReactElement {
+  const [store] = useState(start);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <StatusBar style="light" />
+          <Root />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.brand },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column },
+}));

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { APP } from '../../config/app';
+import { ArticleScreen } from '../screens/info/ArticleScreen';
+import { InfoScreen } from '../screens/info/InfoScreen';
+import { EntryScreen } from '../screens/overtime/EntryScreen';
+import { OvertimeScreen } from '../screens/overtime/OvertimeScreen';
+import { PayScreen } from '../screens/pay/PayScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ScenarioScreen } from '../screens/settlement/ScenarioScreen';
+import { SettlementResultScreen } from '../screens/settlement/SettlementResultScreen';
+import { SettlementScreen } from '../screens/settlement/SettlementScreen';
+import { ChecklistScreen } from '../screens/unemployment/ChecklistScreen';
+import { UnemploymentScreen } from '../screens/unemployment/UnemploymentScreen';
+import { WithholdingScreen } from '../screens/withholding/WithholdingScreen';
+import { useColors } from '../ui/theme';
+import type { Routes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+// With Metro's inline requires, `getComponent` keeps a screen's code from running until it is opened.
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Pay" component={PayScreen} />
+      <Tab.Screen name="Overtime" getComponent={() => OvertimeScreen} />
+      <Tab.Screen name="Settlement" getComponent={() => SettlementScreen} />
+      <Tab.Screen name="Info" getComponent={() => InfoScreen} />
+      <Tab.Screen name="Unemployment" getComponent={() => UnemploymentScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { background } = useColors();
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ formatter: () => APP.name }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+        <Stack.Screen name="Withholding" getComponent={() => WithholdingScreen} />
+        <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
+        <Stack.Screen name="SettlementResult" getComponent={() => SettlementResultScreen} />
+        <Stack.Screen name="Scenario" getComponent={() => ScenarioScreen} />
+        <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+        <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../config/theme';
+import { t } from '../../services/i18n';
+import { IconButton } from '../ui/IconButton';
+import { Screen, type ScreenProps } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { useAppNavigation } from './routes';
+
+export function Title({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="title" tone="onBrand" role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+/** A tab's screen: a title or the job picker, and the way to Settings. */
+export function TabScreen({
+  title,
+  ...screen
+}: ScreenProps & { title: string | ReactElement }): ReactElement {
+  const navigation = useAppNavigation();
+  const header = (
+    <>
+      {typeof title === 'string' ? <Title>{title}</Title> : <View style={styles.picker}>{title}</View>}
+      <IconButton
+        icon="settings"
+        tone="onBrand"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+  return <Screen {...screen} header={header} aboveTabs />;
+}
+
+/** A screen opened over the tabs. */
+export function StackScreen({ title, ...screen }: ScreenProps & { title: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const header = (
+    <>
+      <IconButton icon="arrow-left" tone="onBrand" label={t('common.back')} onPress={navigation.goBack} />
+      <Title>{title}</Title>
+    </>
+  );
+  return <Screen {...screen} header={header} />;
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, paddingHorizontal: SPACE.md },
+  picker: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+});

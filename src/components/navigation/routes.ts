@@ -1,0 +1,24 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Month } from '../../services/payroll/dates';
+import type { SettlementAnswers } from '../../services/payroll/settlement';
+
+export type TabRoutes = Record<'Pay' | 'Overtime' | 'Settlement' | 'Info' | 'Unemployment', undefined>;
+
+/** Routes carry ids and answers, never records. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Profile: { id: string } | undefined;
+  Withholding: undefined;
+  Entry: { id: string; month: Month } | undefined;
+  SettlementResult: SettlementAnswers;
+  Scenario: { id: string };
+  Article: { id: string };
+  Checklist: undefined;
+  /** With the year whose official figures the user came to type. */
+  Settings: { year: number } | undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = (): NativeStackNavigationProp<Routes> => useNavigation();

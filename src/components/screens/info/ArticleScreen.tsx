@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { articleText, isSafeLink, topicLabel } from '../../../services/content/articles';
+import { t } from '../../../services/i18n';
+import { selectArticle } from '../../../services/store/selectors';
+import { StackScreen } from '../../navigation/frames';
+import type { RouteProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store';
+import { Band } from '../../ui/Hero';
+import { Markdown } from '../../ui/Markdown';
+import { Footnote, Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/Toast';
+
+export function ArticleScreen({ route }: RouteProps<'Article'>): ReactElement | null {
+  const toast = useToast();
+  const article = useAppSelector((state) => selectArticle(state, route.params.id));
+  if (!article) return null;
+  const { title, bodyMarkdown } = articleText(article);
+
+  function open(url: string): void {
+    const refuse = (): void => toast(t('problems.linkFailed'), { isError: true });
+    if (isSafeLink(url)) Linking.openURL(url).catch(refuse);
+    else refuse();
+  }
+
+  return (
+    <StackScreen title={topicLabel(article.topic)}>
+      <Band padded>
+        <Text variant="headline" tone="onBrand" role="heading" aria-level={2} testID="article-title">
+          {title}
+        </Text>
+      </Band>
+      <Section padded>
+        <Markdown onLink={open}>{bodyMarkdown}</Markdown>
+      </Section>
+      <Footnote>{t('info.lastUpdated', { date: article.updatedAt })}</Footnote>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { entrySchema, entryText } from '../../../services/forms/entryForm';
+import { strings, t } from '../../../services/i18n';
+import { HOUR_TYPES, type HourType } from '../../../services/payroll/model';
+import type { EntryFields, Profile } from '../../../services/persistence/records';
+import { saveEntry } from '../../../services/store/operations';
+import { selectActiveProfile, selectEntry, selectNewEntryDate } from '../../../services/store/selectors';
+import { FormScreen, useFormExit } from '../../navigation/FormScreen';
+import type { RouteProps, Routes } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { Button } from '../../ui/Button';
+import { Chips, type ChoiceProps } from '../../ui/Chips';
+import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
+import { Section } from '../../ui/Section';
+import { useToast } from '../../ui/Toast';
+import { EntryValue } from './EntryValue';
+import { HoursField } from './HoursField';
+import { useDeleteEntry } from './useDeleteEntry';
+
+const KindGrid = (props: ChoiceProps<HourType>): ReactElement => <Chips {...props} columns={2} />;
+
+function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entry'] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const exit = useFormExit();
+  const remove = useDeleteEntry(profile.id);
+  const [existing] = useState(useAppSelector((state) => selectEntry(state, profile.id, target)));
+  const form = useForm({
+    defaultValues: entryText(existing, useAppSelector(selectNewEntryDate)),
+    resolver: valibotResolver(entrySchema),
+  });
+
+  async function save(fields: EntryFields): Promise<void> {
+    await dispatch(saveEntry(profile.id, fields, existing));
+    toast(t('common.saved'));
+  }
+
+  const kinds = HOUR_TYPES.map((value) => ({ value, label: strings().hourTypes[value] }));
+  const value = <EntryValue profile={profile} />;
+  // A tap on a saved entry leads with its working; a new one leads with the fields.
+  return (
+    <FormScreen
+      title={t(existing ? 'overtime.editTitle' : 'overtime.add')}
+      form={form}
+      exit={exit}
+      onSave={save}
+    >
+      {existing && value}
+      <Section padded>
+        <DateField name="date" label={t('overtime.date')} />
+        <HoursField />
+        <ChoiceField
+          name="type"
+          label={t('overtime.type')}
+          hint={t('overtime.typeHint')}
+          options={kinds}
+          as={KindGrid}
+        />
+        <TextField name="note" label={t('overtime.note')} />
+      </Section>
+      {existing ? (
+        <Button
+          label={t('overtime.delete')}
+          kind="plainDanger"
+          icon="trash-2"
+          onPress={async () => (await remove(existing)) && exit.leave()}
+        />
+      ) : (
+        value
+      )}
+    </FormScreen>
+  );
+}
+
+export function EntryScreen({ route }: RouteProps<'Entry'>): ReactElement | null {
+  const profile = useAppSelector(selectActiveProfile);
+  return profile ? <EntryForm profile={profile} target={route.params} /> : null;
+}

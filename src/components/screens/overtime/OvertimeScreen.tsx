@@ -1,0 +1,89 @@
+import { useCallback, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FAB } from 'react-native-paper';
+import { LAW } from '../../../config/law';
+import { SPACE } from '../../../config/theme';
+import { t } from '../../../services/i18n';
+import { monthOf } from '../../../services/payroll/dates';
+import type { Entry, Profile } from '../../../services/persistence/records';
+import { selectOvertime } from '../../../services/store/results';
+import { selectActiveProfile, selectOvertimeMonth } from '../../../services/store/selectors';
+import { session } from '../../../services/store/session';
+import { TabScreen } from '../../navigation/frames';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { EmptyState } from '../../ui/EmptyState';
+import { Band, Hero } from '../../ui/Hero';
+import { Icon } from '../../ui/Icon';
+import { MonthPicker } from '../../ui/MonthPicker';
+import { NoticeChip } from '../../ui/NoticeChip';
+import { JobPicker } from '../shared/JobPicker';
+import { ListBanner } from '../shared/ListBanner';
+import { NoJob } from '../shared/NoJob';
+import { Notices } from '../shared/Notices';
+import { EntryRow } from './EntryRow';
+import { useDeleteEntry } from './useDeleteEntry';
+
+const plusIcon = (): ReactElement => <Icon name="plus" tone="onAccent" size={24} />;
+
+function MonthHours({ profile }: { profile: Profile }): ReactElement {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const month = useAppSelector(selectOvertimeMonth);
+  const { items, total, notices, isOverCap } = useAppSelector((state) =>
+    selectOvertime(state, profile, month),
+  );
+  const remove = useDeleteEntry(profile.id);
+  const edit = useCallback(
+    ({ id, date }: Entry) => navigation.navigate('Entry', { id, month: monthOf(date) }),
+    [navigation],
+  );
+
+  const header = (
+    <>
+      <Band>
+        <MonthPicker month={month} onChange={(next) => dispatch(session.actions.overtimeMonthChosen(next))} />
+        <Hero line={total} label={t('overtime.total')} />
+      </Band>
+      <Notices notices={notices} />
+      {isOverCap && <NoticeChip text={t('overtime.overCap', LAW.overtimeCap)} calm />}
+    </>
+  );
+  return (
+    <TabScreen title={<JobPicker profile={profile} />} scrolls={false} banner={<ListBanner />}>
+      <GestureHandlerRootView>
+        <FlatList
+          data={items}
+          keyExtractor={({ entry }) => entry.id}
+          renderItem={({ item }) => <EntryRow {...item} onEdit={edit} onDelete={remove} />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState icon="clock" title={t('overtime.empty')} body={t('overtime.emptyBody')} />
+          }
+          contentContainerStyle={styles.list}
+          initialNumToRender={6}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+        />
+        <FAB
+          icon={plusIcon}
+          label={t('overtime.add')}
+          onPress={() => navigation.navigate('Entry')}
+          style={styles.fab}
+        />
+      </GestureHandlerRootView>
+    </TabScreen>
+  );
+}
+
+export function OvertimeScreen(): ReactElement {
+  const profile = useAppSelector(selectActiveProfile);
+  return profile ? <MonthHours profile={profile} /> : <NoJob title={t('overtime.title')} icon="clock" />;
+}
+
+const styles = StyleSheet.create({
+  // The last row can scroll clear of the button.
+  list: { flexGrow: 1, paddingBottom: 88 },
+  fab: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { APP } from '../../../config/app';
+import { describeError, t } from '../../../services/i18n';
+import type { UserData } from '../../../services/persistence/records';
+import { Problem } from '../../../services/problem';
+import { exportRawData, pickBackup, replaceUnreadableData } from '../../../services/store/transfers';
+import { loadUserData, type LoadFailure } from '../../../services/store/userData';
+import { Title } from '../../navigation/frames';
+import { useAppDispatch } from '../../store';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { TaskRow } from '../../ui/TaskRow';
+import { useToast } from '../../ui/Toast';
+
+/** Shown in place of the app when the stored data cannot be read. */
+export function RecoveryScreen({ failure: { code, details, raw } }: { failure: LoadFailure }): ReactElement {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [backup, setBackup] = useState<UserData | null>(null);
+
+  async function retry(): Promise<void> {
+    if (!(await dispatch(loadUserData()))) toast(t('recovery.stillFailing'));
+  }
+
+  return (
+    <Screen header={<Title>{APP.name}</Title>}>
+      <EmptyState
+        icon="alert-triangle"
+        title={t('recovery.title')}
+        body={`${describeError(new Problem(code, details))} ${t('recovery.untouched')}`}
+      />
+      <Section>
+        <TaskRow icon="refresh-cw" label={t('recovery.retry')} work={retry} />
+        {raw !== null && (
+          <TaskRow icon="upload" label={t('recovery.exportRaw')} work={() => exportRawData(raw)} />
+        )}
+        <TaskRow icon="download" label={t('recovery.replace')} work={() => pickBackup().then(setBackup)} />
+      </Section>
+      {backup && (
+        <ConfirmSheet
+          title={t('recovery.replaceTitle')}
+          body={t('recovery.replaceBody', { jobs: backup.profiles.length })}
+          confirmLabel={t('recovery.replaceConfirm')}
+          isDestructive
+          onConfirm={() => dispatch(replaceUnreadableData(backup))}
+          onClose={() => setBackup(null)}
+        />
+      )}
+    </Screen>
+  );
+}

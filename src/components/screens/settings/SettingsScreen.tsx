@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { APP } from '../../../config/app';
+import { t } from '../../../services/i18n';
+import { selectActiveProfile, selectUnpublishedYears } from '../../../services/store/selectors';
+import { StackScreen } from '../../navigation/frames';
+import type { RouteProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { BackupSettings } from './BackupSettings';
+import { CsvSettings } from './CsvSettings';
+import { OfficialFigures } from './OfficialFigures';
+import { ParameterSettings } from './ParameterSettings';
+import { PrivacySettings } from './PrivacySettings';
+
+export function SettingsScreen({ route }: RouteProps<'Settings'>): ReactElement {
+  const askedYear = route.params?.year;
+  const profile = useAppSelector(selectActiveProfile);
+  const years = useAppSelector((state) => selectUnpublishedYears(state, askedYear));
+  const figures = years.map((year) => <OfficialFigures key={year} year={year} />);
+  return (
+    <StackScreen title={t('settings.title')}>
+      {askedYear !== undefined && figures}
+      <BackupSettings />
+      {profile && <CsvSettings profile={profile} />}
+      <ParameterSettings />
+      {askedYear === undefined && figures}
+      <PrivacySettings />
+      <Section title={t('settings.about')} hint={t('settings.version', APP)} padded>
+        <Text>{t('settings.disclaimer')}</Text>
+      </Section>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { t } from '../../../services/i18n';
+import { selectArticles } from '../../../services/store/selectors';
+import { TabScreen } from '../../navigation/frames';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store';
+import { Button } from '../../ui/Button';
+import { Band } from '../../ui/Hero';
+import { Text } from '../../ui/Text';
+import { ArticleList } from '../shared/ArticleList';
+import { ListBanner } from '../shared/ListBanner';
+
+export function UnemploymentScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const articles = useAppSelector((state) => selectArticles(state, 'unemployment'));
+  return (
+    <TabScreen title={t('unemployment.title')} banner={<ListBanner />}>
+      <Band padded>
+        <Text variant="headline" tone="onBrand" role="heading" aria-level={2}>
+          {t('unemployment.check')}
+        </Text>
+        <Text tone="onBrandMuted">{t('unemployment.checkHint')}</Text>
+        <Button
+          label={t('unemployment.start')}
+          icon="check-square"
+          onPress={() => navigation.navigate('Checklist')}
+        />
+      </Band>
+      <ArticleList title={t('unemployment.guides')} articles={articles} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { capitalised, formatMonth } from '../../../services/format';
+import { readForm } from '../../../services/forms/fields';
+import {
+  withholdingSchema,
+  withholdingText,
+  type WithholdingInput,
+} from '../../../services/forms/withholdingForm';
+import { strings, t } from '../../../services/i18n';
+import type { Profile } from '../../../services/persistence/records';
+import { saveWithholding } from '../../../services/store/operations';
+import {
+  selectPrefilledPayments,
+  selectWithholding,
+  type WithholdingView,
+} from '../../../services/store/results';
+import { selectActiveProfile, selectWithholdings } from '../../../services/store/selectors';
+import { FormScreen, useFormExit } from '../../navigation/FormScreen';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { CheckField, MoneyField } from '../../ui/form/fields';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/Toast';
+import { WithholdingResult } from './WithholdingResult';
+
+/** The result for what is typed now; null while a field is wrong. */
+function useLiveResult(profile: Profile): WithholdingView {
+  const typed = useWatch();
+  const input = useMemo(() => readForm(withholdingSchema, typed), [typed]);
+  return useAppSelector((state) => selectWithholding(state, profile, input));
+}
+
+function Result({ profile }: { profile: Profile }): ReactElement {
+  return <WithholdingResult result={useLiveResult(profile)} />;
+}
+
+/** The percentage again, as the top of the screen is out of view while the months are edited. */
+function Summary({ profile }: { profile: Profile }): ReactElement {
+  const result = useLiveResult(profile);
+  return (
+    <Text variant="label" tabular aria-live="polite">
+      {result
+        ? t('withholding.summary', { pct: result.pct, amount: result.lines.withholding.amount })
+        : t('withholding.incomplete')}
+    </Text>
+  );
+}
+
+function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const exit = useFormExit();
+  const [prefilled] = useState(useAppSelector((state) => selectPrefilledPayments(state, profile)));
+  const [last] = useAppSelector((state) => selectWithholdings(state, profile));
+  const form = useForm({
+    defaultValues: withholdingText(prefilled, last),
+    resolver: valibotResolver(withholdingSchema),
+    mode: 'onChange',
+  });
+
+  async function save(input: WithholdingInput): Promise<void> {
+    toast(t('withholding.saved', { pct: await dispatch(saveWithholding(profile, input, prefilled)) }));
+  }
+
+  return (
+    <FormScreen
+      title={t('withholding.title')}
+      form={form}
+      exit={exit}
+      saveLabel={t('withholding.save')}
+      onSave={save}
+      summary={<Summary profile={profile} />}
+    >
+      <Result profile={profile} />
+      <Section title={t('withholding.deductions')} padded>
+        <CheckField
+          name="dependents"
+          label={t('withholding.dependents')}
+          hint={t('withholding.dependentsHint')}
+        />
+        <MoneyField name="housingInterest" label={t('withholding.housingInterest')} />
+        <MoneyField name="voluntaryPension" label={t('withholding.voluntaryPension')} />
+      </Section>
+      <Section title={t('withholding.months')} hint={t('withholding.monthsHint')} padded>
+        {prefilled.months.map(({ month }, index) => (
+          <MoneyField
+            key={month}
+            name={`months.${index}.taxable`}
+            label={capitalised(formatMonth(month, strings().locale))}
+            inline
+          />
+        ))}
+        <MoneyField
+          name="otherPayments"
+          label={t('withholding.otherPayments')}
+          hint={t('withholding.otherPaymentsHint')}
+          inline
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function WithholdingScreen(): ReactElement | null {
+  const profile = useAppSelector(selectActiveProfile);
+  return profile ? <WithholdingForm profile={profile} /> : null;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZE, SPACE } from '../../config/theme';
+import { Icon, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { useColors } from './theme';
+import { Touchable } from './Touchable';
+
+const KINDS = {
+  main: { fill: 'accent', tone: 'onAccent' },
+  danger: { fill: 'error', tone: 'onError' },
+  tonal: { fill: 'selected', tone: 'primary' },
+  plain: { tone: 'primary' },
+  plainDanger: { tone: 'error' },
+} satisfies Record<string, { fill?: Tone; tone: Tone }>;
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  disabled?: boolean;
+};
+
+/** Unlike Paper's button, its label wraps under large system text. */
+export function Button({ label, onPress, kind = 'main', icon, disabled }: Props): ReactElement {
+  const colors = useColors();
+  const look = KINDS[kind];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, 'fill' in look && { backgroundColor: colors[look.fill] }]}
+    >
+      {icon && <Icon name={icon} tone={look.tone} />}
+      <Text variant="strong" tone={look.tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: SIZE.radius,
+  },
+  label: { textAlign: 'center', flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+import { SIZE, SPACE } from '../../config/theme';
+import { Icon, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = Pick<
+  PressableProps,
+  'onPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-expanded' | 'testID'
+> & {
+  label: string;
+  hint?: string | false | null;
+  /** Right-aligned, in tabular digits. */
+  value?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  tone?: Tone;
+  strong?: boolean;
+  /** An icon's name, or any small element, at the right edge. */
+  end?: IconName | ReactElement;
+  /** Further lines under the label. */
+  children?: ReactNode;
+};
+
+/** One row of a section: a label with an optional icon, hint and value. */
+export function Row({
+  label,
+  hint,
+  value,
+  icon,
+  iconTone,
+  tone,
+  strong,
+  end,
+  children,
+  ...press
+}: Props): ReactElement {
+  const variant = strong ? 'strong' : 'body';
+  const Frame = press.onPress ? Touchable : View;
+  return (
+    <Frame {...press} style={styles.row}>
+      {icon && <Icon name={icon} tone={iconTone ?? tone ?? 'primary'} size={22} />}
+      <View style={styles.words}>
+        <Text variant={variant} tone={tone}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value !== undefined && (
+        <Text variant={variant} tabular>
+          {value}
+        </Text>
+      )}
+      {typeof end === 'string' ? <Icon name={end} size={16} /> : end}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.touch,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm + 2,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '../../config/theme';
+import { makeStyles } from './theme';
+
+export type ScreenProps = {
+  children: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the foot of the screen from edge to edge. */
+  banner?: ReactNode;
+  /** False when the children are a list that scrolls itself. */
+  scrolls?: boolean;
+};
+
+type Props = ScreenProps & {
+  header: ReactNode;
+  /** A tab bar below already clears the home bar. */ aboveTabs?: boolean;
+};
+
+/** Owns the safe areas, scrolling and the keyboard. */
+export function Screen({ header, children, footer, banner, scrolls = true, aboveTabs }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.top, { paddingTop: insets.top }]}>
+        <View style={styles.header}>{header}</View>
+      </View>
+      {scrolls ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} tabIndex={0}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+      {banner}
+      {!aboveTabs && <View style={[footer ? styles.underFooter : null, { height: insets.bottom }]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  top: { backgroundColor: colors.brand },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZE.touch + SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+  },
+  content: { flexGrow: 1, paddingBottom: SPACE.xl },
+  body: { flex: 1 },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  underFooter: { backgroundColor: colors.surface },
+}));

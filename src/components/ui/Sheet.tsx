@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '../../config/theme';
+import { t } from '../../services/i18n';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+type Props = { title: string; onClose: () => void; children: ReactNode };
+
+/** A question or picker that rises from the foot of the screen, within reach of a thumb. Open while mounted. */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
+        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} tabIndex={-1} accessible={false} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]} testID="sheet">
+          <View style={styles.heading}>
+            <Text variant="title" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('common.close')} tone="muted" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.column,
+    borderTopLeftRadius: SIZE.sheetRadius,
+    borderTopRightRadius: SIZE.sheetRadius,
+    backgroundColor: colors.surface,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, padding: SPACE.sm },
+  title: { flex: 1 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+}));

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SIZE, SPACE } from '../../config/theme';
+import { describeStep, t } from '../../services/i18n';
+import type { Line } from '../../services/payroll/line';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+/** How an amount was reached, and the law behind it. */
+export function Working({ line }: { line: Line }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.working} testID={`working-${line.id}`}>
+      {line.steps.map((step, index) => (
+        <Text key={index} variant="small" tabular>
+          {describeStep(step)}
+        </Text>
+      ))}
+      <Text variant="small" tone="muted">
+        {t('common.legalBasis', { citation: line.citation })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  working: {
+    gap: SPACE.sm,
+    marginHorizontal: SPACE.lg,
+    marginBottom: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: SIZE.radius,
+    backgroundColor: colors.selected,
+  },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { SIZE, SPACE, TYPE } from '../../../config/theme';
+import { makeStyles, useColors } from '../theme';
+
+/** The outline that every control of a form shares. */
+export const useBoxStyles = makeStyles((colors) => ({
+  box: {
+    minHeight: SIZE.touch,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderRadius: SIZE.radius,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.error, borderWidth: 2 },
+  text: { fontSize: TYPE.body.fontSize, color: colors.text, fontVariant: ['tabular-nums'] },
+}));
+
+export function Input({
+  isInvalid,
+  style,
+  ...props
+}: TextInputProps & { isInvalid: boolean; ref?: Ref<TextInput> }): ReactElement {
+  const styles = useBoxStyles();
+  const colors = useColors();
+  return (
+    <TextInput
+      autoComplete="off"
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.primary}
+      {...props}
+      style={[styles.box, styles.text, isInvalid && styles.invalid, style]}
+    />
+  );
+}
