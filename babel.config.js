@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are imported.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-};
+module.exports = { presets: ['babel-preset-expo'] };

@@ -22,7 +22,6 @@ type Props = {
   disabled?: boolean;
 };
 
-/** Unlike Paper's button, its label wraps under large system text. */
 export function Button({ label, onPress, kind = 'main', icon, disabled }: Props): ReactElement {
   const colors = useColors();
   const look = KINDS[kind];

@@ -1,41 +1,77 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { createContext, useCallback, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOAST_MS } from '../../config/app';
-import { SIZE } from '../../config/theme';
+import { SIZE, SPACE } from '../../config/theme';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { Touchable } from './Touchable';
 
 type Options = { action?: { label: string; onPress: () => void }; /** Stays longer. */ isError?: boolean };
-type ShowToast = (message: string, options?: Options) => void;
+type Message = Options & { text: string };
+type ShowToast = (text: string, options?: Options) => void;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
 export const useToast = (): ShowToast => useContext(ToastContext);
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<(Options & { message: string; key: number }) | null>(null);
-  const show = useCallback<ShowToast>(
-    (message, options) => setToast((last) => ({ ...options, message, key: (last?.key ?? 0) + 1 })),
-    [],
+function Toast({ message, onDone }: { message: Message; onDone: () => void }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { text, action } = message;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(onDone, message.action || message.isError ? TOAST_MS.long : TOAST_MS.plain);
+    return () => clearTimeout(timer);
+  }, [message, onDone]);
+
+  function act(): void {
+    onDone();
+    action?.onPress();
+  }
+
+  // With no action on it, taps go through to what it covers.
+  return (
+    <View role="status" testID="toast" style={[styles.toast, !action && styles.passive, { bottom: bottom + SIZE.toastLift }]}>
+      <Text variant="small" tone="onBrand" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable onPress={act} style={styles.action}>
+          <Text variant="label" tone="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [message, setMessage] = useState<Message | null>(null);
+  const show = useCallback<ShowToast>((text, options) => setMessage({ ...options, text }), []);
+  const hide = useCallback(() => setMessage(null), []);
   return (
     <ToastContext value={show}>
       {children}
-      {toast && (
-        <Snackbar
-          key={toast.key}
-          visible
-          action={toast.action}
-          duration={toast.action || toast.isError ? TOAST_MS.long : TOAST_MS.plain}
-          onDismiss={() => setToast(null)}
-          wrapperStyle={styles.wrapper}
-          testID="toast"
-        >
-          {toast.message}
-        </Snackbar>
-      )}
+      {message && <Toast message={message} onDone={hide} />}
     </ToastContext>
   );
 }
 
-// Clear of the tab bar and of the button above it.
-const styles = StyleSheet.create({ wrapper: { bottom: SIZE.toastLift } });
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: SIZE.radius,
+    backgroundColor: colors.brandRaised,
+    boxShadow: `0 3px 8px ${colors.shadow}`,
+  },
+  passive: { pointerEvents: 'none' },
+  text: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md + 2 },
+  action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
+}));

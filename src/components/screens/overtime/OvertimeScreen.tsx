@@ -1,9 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { FAB } from 'react-native-paper';
 import { LAW } from '../../../config/law';
-import { SPACE } from '../../../config/theme';
 import { t } from '../../../services/i18n';
 import { monthOf } from '../../../services/payroll/dates';
 import type { Entry, Profile } from '../../../services/persistence/records';
@@ -14,8 +12,8 @@ import { TabScreen } from '../../navigation/frames';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { EmptyState } from '../../ui/EmptyState';
+import { Fab } from '../../ui/Fab';
 import { Band, Hero } from '../../ui/Hero';
-import { Icon } from '../../ui/Icon';
 import { MonthPicker } from '../../ui/MonthPicker';
 import { NoticeChip } from '../../ui/NoticeChip';
 import { JobPicker } from '../shared/JobPicker';
@@ -24,8 +22,6 @@ import { NoJob } from '../shared/NoJob';
 import { Notices } from '../shared/Notices';
 import { EntryRow } from './EntryRow';
 import { useDeleteEntry } from './useDeleteEntry';
-
-const plusIcon = (): ReactElement => <Icon name="plus" tone="onAccent" size={24} />;
 
 function MonthHours({ profile }: { profile: Profile }): ReactElement {
   const navigation = useAppNavigation();
@@ -66,12 +62,7 @@ function MonthHours({ profile }: { profile: Profile }): ReactElement {
           maxToRenderPerBatch={4}
           windowSize={5}
         />
-        <FAB
-          icon={plusIcon}
-          label={t('overtime.add')}
-          onPress={() => navigation.navigate('Entry')}
-          style={styles.fab}
-        />
+        <Fab label={t('overtime.add')} onPress={() => navigation.navigate('Entry')} />
       </GestureHandlerRootView>
     </TabScreen>
   );
@@ -85,5 +76,4 @@ export function OvertimeScreen(): ReactElement {
 const styles = StyleSheet.create({
   // The last row can scroll clear of the button.
   list: { flexGrow: 1, paddingBottom: 88 },
-  fab: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
 });

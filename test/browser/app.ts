@@ -1,0 +1,112 @@
+import { test as base, expect } from '@playwright/test';
+import axe from 'axe-core';
+import { serve } from '../../scripts/browser';
+
+export { expect };
+
+/** The app as a user drives it. Every locator looks only at what is on screen. */
+function drive(page, testInfo) {
+  const shown = (locator) => locator.filter({ visible: true }).and(page.locator(':not([aria-hidden=true] *)'));
+  const tap = (role, name, exact = true) => page.getByRole(role, { name, exact }).last().click();
+  const app = {
+    page,
+    text: (text) => shown(page.getByText(text)),
+    byId: (id) => shown(page.getByTestId(id)),
+    field: (label) => shown(page.locator(`input[aria-label="${label}"]`)),
+    press: (name, exact) => tap('button', name, exact),
+    choose: (name, exact) => tap('radio', name, exact),
+    tick: (name) => tap('checkbox', name, false),
+    tab: (name) => tap('tab', name),
+    back: () => app.press('Volver'),
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) await app.field(label).fill(value);
+    },
+
+    async addJob(label, salary, startDate) {
+      await app.press('Agrega tu empleo');
+      await app.fill({ 'Empresa o empleador': label, 'Salario mensual': salary, 'Fecha de ingreso': startDate });
+      await app.press('Guardar');
+      await expect(app.byId('month-picker')).toBeVisible();
+    },
+
+    async goToMonth(name, yearsBack) {
+      await app.byId('month-picker').click();
+      for (let i = 0; i < yearsBack; i++) await app.press('Año anterior');
+      await app.choose(name);
+    },
+
+    async logHours(kind, hours, date, note) {
+      await app.press('Registrar horas');
+      if (date) await app.fill({ Fecha: date });
+      await app.choose(kind);
+      await app.choose(`${hours} h`);
+      if (note) await app.fill({ 'Nota (opcional)': note });
+      await app.press('Guardar');
+      await expect(app.byId('month-picker')).toBeVisible();
+    },
+
+    /** Presses a row that exports, and gives the path of the saved file. */
+    async download(name) {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press(name, false)]);
+      const path = testInfo.outputPath(download.suggestedFilename());
+      await download.saveAs(path);
+      return path;
+    },
+
+    async upload(name, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(name, false)]);
+      await chooser.setFiles(file);
+    },
+
+    async clearAll() {
+      await app.press('Borrar todos los datos');
+      await app.fill({ 'Escribe BORRAR': 'BORRAR' });
+      await app.press('Borrar todo');
+      await expect(app.text('Agrega tu empleo')).toBeVisible();
+    },
+
+    /** Saves a screenshot, and checks that axe finds nothing serious and that no text runs off the screen. */
+    async review(name) {
+      await page.evaluate(() => document.fonts.ready);
+      await page.screenshot({ path: `test-results/screens/${testInfo.project.name}/${name}.png`, caret: 'initial' });
+      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+      expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 300)}`)).toEqual([]);
+      const cutOff = await page.evaluate(() =>
+        [...document.querySelectorAll('#root [dir=auto], [role=dialog] [dir=auto], input')]
+          .filter((node) => node.checkVisibility() && !node.closest('[aria-hidden=true]'))
+          .filter((node) => node.getBoundingClientRect().right > innerWidth + 1 || node.scrollWidth > node.clientWidth + 1)
+          .map((node) => node.textContent || node.ariaLabel),
+      );
+      expect.soft(cutOff, `${name}: text cut off`).toEqual([]);
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  /** The built app, or the one at APP_URL, such as a running `npm start`. */
+  address: [
+    async ({ browserName: _browser }, provide) => {
+      const server = process.env.APP_URL ? null : await serve();
+      await provide(server?.url ?? process.env.APP_URL);
+      server?.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** An empty app on 5 January 2027. The test fails on a script error or a request to another host. */
+  app: async ({ page, address }, provide, testInfo) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('request', (request) => {
+      if (/^http/.test(request.url()) && !request.url().startsWith(address)) faults.push(request.url());
+    });
+    await page.clock.setSystemTime(new Date('2027-01-05T10:00:00-05:00'));
+    await page.goto(address);
+    await provide(drive(page, testInfo));
+    expect(faults).toEqual([]);
+  },
+});
