@@ -65,5 +65,6 @@ export const TYPE = {
   body: { fontSize: 16, lineHeight: 22 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16 },
   tab: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;

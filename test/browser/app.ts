@@ -6,7 +6,8 @@ export { expect };
 
 /** The app as a user drives it. Every locator looks only at what is on screen. */
 function drive(page, testInfo) {
-  const shown = (locator) => locator.filter({ visible: true }).and(page.locator(':not([aria-hidden=true] *)'));
+  const shown = (locator) =>
+    locator.filter({ visible: true }).and(page.locator(':not([aria-hidden=true] *)'));
   const tap = (role, name, exact = true) => page.getByRole(role, { name, exact }).last().click();
   const app = {
     page,
@@ -24,7 +25,11 @@ function drive(page, testInfo) {
 
     async addJob(label, salary, startDate) {
       await app.press('Agrega tu empleo');
-      await app.fill({ 'Empresa o empleador': label, 'Salario mensual': salary, 'Fecha de ingreso': startDate });
+      await app.fill({
+        'Empresa o empleador': label,
+        'Salario mensual': salary,
+        'Fecha de ingreso': startDate,
+      });
       await app.press('Guardar');
       await expect(app.byId('month-picker')).toBeVisible();
     },
@@ -68,15 +73,23 @@ function drive(page, testInfo) {
     /** Saves a screenshot, and checks that axe finds nothing serious and that no text runs off the screen. */
     async review(name) {
       await page.evaluate(() => document.fonts.ready);
-      await page.screenshot({ path: `test-results/screens/${testInfo.project.name}/${name}.png`, caret: 'initial' });
+      await page.screenshot({
+        path: `test-results/screens/${testInfo.project.name}/${name}.png`,
+        caret: 'initial',
+      });
       if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
       const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
       const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 300)}`)).toEqual([]);
+      expect
+        .soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 300)}`))
+        .toEqual([]);
       const cutOff = await page.evaluate(() =>
         [...document.querySelectorAll('#root [dir=auto], [role=dialog] [dir=auto], input')]
           .filter((node) => node.checkVisibility() && !node.closest('[aria-hidden=true]'))
-          .filter((node) => node.getBoundingClientRect().right > innerWidth + 1 || node.scrollWidth > node.clientWidth + 1)
+          .filter(
+            (node) =>
+              node.getBoundingClientRect().right > innerWidth + 1 || node.scrollWidth > node.clientWidth + 1,
+          )
           .map((node) => node.textContent || node.ariaLabel),
       );
       expect.soft(cutOff, `${name}: text cut off`).toEqual([]);

@@ -34,19 +34,29 @@ test('a first job: pay, hours, withholding and settlement are all there after a 
   await expect(app.byId('scenario')).toContainText(total);
 });
 
-test('a night guard with a raise each January logs a month and looks back at November 2025', async ({ app }) => {
+test('a night guard with a raise each January logs a month and looks back at November 2025', async ({
+  app,
+}) => {
   await app.press('Agrega tu empleo');
   await app.review('profile-new');
-  await app.fill({ 'Empresa o empleador': 'Seguridad Andina', 'Salario mensual': '1750905', 'Fecha de ingreso': '2023-03-01' });
+  await app.fill({
+    'Empresa o empleador': 'Seguridad Andina',
+    'Salario mensual': '1750905',
+    'Fecha de ingreso': '2023-03-01',
+  });
   for (const [index, amount] of ['1.160.000', '1.300.000', '1.423.500'].entries()) {
     await app.press('Agregar salario anterior');
-    await app.fill({ [`Salario anterior ${index + 1}`]: amount, [`Último día con el salario ${index + 1}`]: `${2023 + index}-12-31` });
+    await app.fill({
+      [`Salario anterior ${index + 1}`]: amount,
+      [`Último día con el salario ${index + 1}`]: `${2023 + index}-12-31`,
+    });
   }
   await app.review('profile-history');
   await app.press('Guardar');
 
   await app.tab('Extras');
-  for (const day of ['02', '04', '09', '11', '14', '16', '18', '21', '23', '28']) await app.logHours('Recargo nocturno', 8, `2026-12-${day}`);
+  for (const day of ['02', '04', '09', '11', '14', '16', '18', '21', '23', '28'])
+    await app.logHours('Recargo nocturno', 8, `2026-12-${day}`);
   for (const day of ['06', '20']) await app.logHours('Dominical o festivo', 8, `2026-12-${day}`);
   await app.logHours('Hora extra nocturna', 3, '2026-12-28', 'Relevo llegó tarde');
   // 10 × 23.345 + 2 × 126.732 + 43.773
@@ -55,7 +65,9 @@ test('a night guard with a raise each January logs a month and looks back at Nov
   await expect(app.byId('toast')).toBeHidden();
   await app.review('overtime');
   await app.byId('entry').filter({ hasText: 'Hora extra nocturna' }).click();
-  await expect(app.byId('working-entry')).toContainText('$1.750.905 ÷ 210 horas del mes × 3 h × 1,75 = $43.773');
+  await expect(app.byId('working-entry')).toContainText(
+    '$1.750.905 ÷ 210 horas del mes × 3 h × 1,75 = $43.773',
+  );
   await app.review('entry-edit');
   await app.back();
 
@@ -78,11 +90,13 @@ test('a night guard with a raise each January logs a month and looks back at Nov
 
   await app.tab('Liquidación');
   await app.field('Promedio de recargo nocturno').scrollIntoViewIfNeeded();
-  await expect(app.text(/Solo tienes horas registradas en 1 de/)).toBeVisible();
+  await expect(app.text(/Solo tienes horas registradas en 1 de esos meses/)).toBeVisible();
   await app.review('settlement-averages');
 });
 
-test('an office worker is dismissed, compares it with resigning and checks their support', async ({ app }) => {
+test('an office worker is dismissed, compares it with resigning and checks their support', async ({
+  app,
+}) => {
   await app.addJob('Contadores del Norte', '3.000.000', '2022-01-06');
   await app.tab('Liquidación');
   await app.review('settlement-form');
@@ -104,7 +118,10 @@ test('an office worker is dismissed, compares it with resigning and checks their
   await app.press('Calcular liquidación');
   await app.press('Guardar escenario');
   await app.press('Guardar');
-  await expect(app.byId('scenario')).toHaveText([/Renuncia.*\$5\.229\.313/, /Despido sin justa causa.*\$16\.229\.313/]);
+  await expect(app.byId('scenario')).toHaveText([
+    /Renuncia.*\$5\.229\.313/,
+    /Despido sin justa causa.*\$16\.229\.313/,
+  ]);
   await expect(app.byId('scenario').first()).toBeInViewport();
   await app.review('scenarios');
   await app.byId('scenario').last().click();
@@ -119,13 +136,26 @@ test('an office worker is dismissed, compares it with resigning and checks their
   await app.press('Revisar mis requisitos');
   await expect(app.byId('verdict')).toBeHidden();
   await app.review('checklist');
-  for (const condition of ['Mi empleo terminó', 'Aporté a una caja', 'No tengo otro', 'No recibo', 'No he recibido']) await app.tick(condition);
+  for (const condition of [
+    'Mi empleo terminó',
+    'Aporté a una caja',
+    'No tengo otro',
+    'No recibo',
+    'No he recibido',
+  ])
+    await app.tick(condition);
   await expect(app.byId('verdict')).toContainText('No cumples los requisitos');
   await app.text('Debes inscribirte en la capacitación.').scrollIntoViewIfNeeded();
   await app.review('checklist-not-eligible');
-  for (const condition of ['Servicio Público de Empleo', 'capacitación', 'Ganaba hasta']) await app.tick(condition);
+  for (const condition of ['Servicio Público de Empleo', 'capacitación', 'Ganaba hasta'])
+    await app.tick(condition);
   await expect(app.byId('verdict')).toContainText('Probablemente tienes derecho');
-  await expect(app.byId('line-cashPayment')).toContainText(['$1.050.543', '$787.907', '$525.272', '$262.636']);
+  await expect(app.byId('line-cashPayment')).toContainText([
+    '$1.050.543',
+    '$787.907',
+    '$525.272',
+    '$262.636',
+  ]);
   await app.byId('line-cashTotal').scrollIntoViewIfNeeded();
   await app.review('checklist-eligible');
 });
@@ -159,7 +189,11 @@ test("someone types this year's figures, backs up, clears everything and restore
 
   await app.press('Faltan las cifras oficiales de 2027', false);
   // Test values: the official ones are not known.
-  await app.fill({ 'Salario mínimo': '190.000', 'Auxilio de transporte': '270.000', 'UVT (unidad tributaria)': '55.000' });
+  await app.fill({
+    'Salario mínimo': '190.000',
+    'Auxilio de transporte': '270.000',
+    'UVT (unidad tributaria)': '55.000',
+  });
   await app.press('Guardar cifras');
   await expect(app.text(/debería estar entre \$1\.750\.905 y/)).toBeVisible();
   await app.review('settings-figures');

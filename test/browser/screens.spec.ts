@@ -2,9 +2,15 @@ import { readFileSync } from 'node:fs';
 import { STORAGE_KEYS } from '../../src/config/app';
 import { expect, test } from './app';
 
-const csv = (text, encoding = 'utf8') => ({ name: 'horas.csv', mimeType: 'text/csv', buffer: Buffer.from(text, encoding) });
+const csv = (text, encoding = 'utf8') => ({
+  name: 'horas.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(text, encoding),
+});
 
-test('the job form groups pesos as they are typed, shows its errors and asks before losing text', async ({ app }) => {
+test('the job form groups pesos as they are typed, shows its errors and asks before losing text', async ({
+  app,
+}) => {
   await app.tab('Liquidación');
   await app.review('no-job');
   await app.press('Agrega tu empleo');
@@ -44,7 +50,11 @@ test('jobs are raised, picked and deleted, and a part month says so', async ({ a
   await app.press('Empleo: Aseo Total. Cambiar');
   await app.review('job-picker');
   await app.press('Agregar otro empleo');
-  await app.fill({ 'Empresa o empleador': 'Bodega', 'Salario mensual': '900.000', 'Fecha de ingreso': '2024-01-01' });
+  await app.fill({
+    'Empresa o empleador': 'Bodega',
+    'Salario mensual': '900.000',
+    'Fecha de ingreso': '2024-01-01',
+  });
   await app.press('Guardar');
   await app.press('Editar empleo');
   await app.fill({ 'Salario mensual': '950.000' });
@@ -64,7 +74,8 @@ test('a swipe by finger or mouse deletes a row, and undo brings it back', async 
   await app.review('entry-new');
   await app.press('Guardar');
   const cdp = await page.context().newCDPSession(page);
-  const touch = (type, x, y) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y }] : [] });
+  const touch = (type, x, y) =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y }] : [] });
   const swipes = {
     async finger(y) {
       await touch('touchStart', 320, y);
@@ -93,7 +104,8 @@ test('a spreadsheet is previewed, imported once and exported; a bad one names it
   await app.press('Ajustes');
   await expect(app.byId('toast')).toBeHidden();
   await app.review('settings');
-  const sheet = 'Mis horas;;;\r\nFecha;Tipo;Horas;Nota\r\n5/11/2026;Hora extra diurna;1,5;compañía\r\n17/11/2026;Recargo nocturno;8;=1+1\r\n';
+  const sheet =
+    'Mis horas;;;\r\nFecha;Tipo;Horas;Nota\r\n5/11/2026;Hora extra diurna;1,5;compañía\r\n17/11/2026;Recargo nocturno;8;=1+1\r\n';
 
   await app.upload('Importar horas', csv(sheet, 'latin1'));
   await expect(app.text(/elige «CSV UTF-8»/)).toBeVisible();
@@ -104,7 +116,9 @@ test('a spreadsheet is previewed, imported once and exported; a bad one names it
   await app.press('Listo');
 
   await app.upload('Importar horas', csv(sheet));
-  await expect(app.text('El archivo tiene 2 registros, del 5 de noviembre de 2026 al 17 de noviembre de 2026.')).toBeVisible();
+  await expect(
+    app.text('El archivo tiene 2 registros, del 5 de noviembre de 2026 al 17 de noviembre de 2026.'),
+  ).toBeVisible();
   await app.review('csv-preview');
   await app.press('Importar');
   await expect(app.text('Agregados: 2. Ya estaban: 0.')).toBeVisible();
@@ -141,7 +155,10 @@ test('rights can be filtered and read with no signal', async ({ app }) => {
 
 test('unreadable data is left alone, exported as it is, and replaced only on request', async ({ app }) => {
   const damaged = '{"app":"sueldo-al-peso","version":1,"profiles":[{"id"';
-  await app.page.evaluate(([key, value]) => localStorage.setItem(key, value), [STORAGE_KEYS.document, damaged]);
+  await app.page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [STORAGE_KEYS.document, damaged],
+  );
   await app.page.reload();
   await expect(app.text('No pudimos abrir tus datos')).toBeVisible();
   await app.review('recovery');

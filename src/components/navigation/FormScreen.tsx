@@ -58,14 +58,11 @@ type Props<Text extends FieldValues, Value> = {
 export function FormScreen<Text extends FieldValues, Value>(props: Props<Text, Value>): ReactElement {
   const { title, form, exit, saveLabel = t('common.save'), onSave, summary, children } = props;
   const footer = (
-    <>
-      {summary}
-      <SubmitButton form={form} label={saveLabel} onSubmit={(value) => onSave(value).then(exit.leave)} />
-    </>
+    <SubmitButton form={form} label={saveLabel} onSubmit={(value) => onSave(value).then(exit.leave)} />
   );
   return (
     <FormProvider {...form}>
-      <StackScreen title={title} footer={footer}>
+      <StackScreen title={title} summary={summary} footer={footer}>
         {children}
       </StackScreen>
       <LeaveGuard isDone={exit.isDone} />

@@ -59,7 +59,7 @@ export function Hero({ line, label, figure, caption }: Props): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   band: { backgroundColor: colors.brand, paddingBottom: SPACE.xs },
-  padded: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
+  padded: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
   hero: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 }));

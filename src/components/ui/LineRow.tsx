@@ -10,12 +10,14 @@ import { Working } from './Working';
 type Props = {
   line: Line;
   label?: string;
+  /** In place of the amount. */
+  figure?: string;
   hint?: string | false;
   /** Ruled off and in bold. */ isTotal?: boolean;
 };
 
 /** An amount that shows its working on a tap. */
-export function LineRow({ line, label, hint, isTotal }: Props): ReactElement {
+export function LineRow({ line, label, figure, hint, isTotal }: Props): ReactElement {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -25,7 +27,7 @@ export function LineRow({ line, label, hint, isTotal }: Props): ReactElement {
         testID={`line-${line.id}`}
         label={label ?? strings().lines[line.id]}
         hint={hint}
-        value={formatMoney(line.amount)}
+        value={figure ?? formatMoney(line.amount)}
         strong={isTotal}
         end={isOpen ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isOpen}

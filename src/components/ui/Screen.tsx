@@ -6,7 +6,9 @@ import { makeStyles } from './theme';
 
 export type ScreenProps = {
   children: ReactNode;
-  /** Stays in view, above the keyboard. */
+  /** A row that stays in view: what the input so far comes to. */
+  summary?: ReactNode;
+  /** Buttons that stay in view, above the keyboard. */
   footer?: ReactNode;
   /** Fills the foot of the screen from edge to edge. */
   banner?: ReactNode;
@@ -20,9 +22,18 @@ type Props = ScreenProps & {
 };
 
 /** Owns the safe areas, scrolling and the keyboard. */
-export function Screen({ header, children, footer, banner, scrolls = true, aboveTabs }: Props): ReactElement {
+export function Screen({
+  header,
+  children,
+  summary,
+  footer,
+  banner,
+  scrolls = true,
+  aboveTabs,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasDock = Boolean(summary ?? footer);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.top, { paddingTop: insets.top }]}>
@@ -35,9 +46,14 @@ export function Screen({ header, children, footer, banner, scrolls = true, above
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {hasDock && (
+        <View style={styles.dock}>
+          {summary}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      )}
       {banner}
-      {!aboveTabs && <View style={[footer ? styles.underFooter : null, { height: insets.bottom }]} />}
+      {!aboveTabs && <View style={[hasDock && styles.underDock, { height: insets.bottom }]} />}
     </KeyboardAvoidingView>
   );
 }
@@ -53,13 +69,7 @@ const useStyles = makeStyles((colors) => ({
   },
   content: { flexGrow: 1, paddingBottom: SPACE.xl },
   body: { flex: 1 },
-  footer: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
-    backgroundColor: colors.surface,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-  },
-  underFooter: { backgroundColor: colors.surface },
+  dock: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  underDock: { backgroundColor: colors.surface },
 }));

@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOAST_MS } from '../../config/app';
@@ -33,7 +41,11 @@ function Toast({ message, onDone }: { message: Message; onDone: () => void }): R
 
   // With no action on it, taps go through to what it covers.
   return (
-    <View role="status" testID="toast" style={[styles.toast, !action && styles.passive, { bottom: bottom + SIZE.toastLift }]}>
+    <View
+      role="status"
+      testID="toast"
+      style={[styles.toast, !action && styles.passive, { bottom: bottom + SIZE.toastLift }]}
+    >
       <Text variant="small" tone="onBrand" style={styles.text}>
         {text}
       </Text>
@@ -49,18 +61,27 @@ function Toast({ message, onDone }: { message: Message; onDone: () => void }): R
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const [message, setMessage] = useState<Message | null>(null);
   const show = useCallback<ShowToast>((text, options) => setMessage({ ...options, text }), []);
   const hide = useCallback(() => setMessage(null), []);
+  // The next touch moves on from a plain message, so that "Saved" never hangs over another form.
+  function noticeTouch(): boolean {
+    if (message && !message.action) hide();
+    return false;
+  }
   return (
     <ToastContext value={show}>
-      {children}
+      <View style={styles.app} onStartShouldSetResponderCapture={noticeTouch}>
+        {children}
+      </View>
       {message && <Toast message={message} onDone={hide} />}
     </ToastContext>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  app: { flex: 1 },
   toast: {
     position: 'absolute',
     left: SPACE.lg,

@@ -37,8 +37,8 @@ export const asksAgreedEnd = (job: Job, reason: Reason | null): boolean =>
 export type Questions = {
   assumptions: Assumptions;
   asksAverages: boolean;
-  /** Set when only some of the months behind the averages have entries. */
-  partialMonths: { months: number; monthsWithEntries: number } | null;
+  /** How many months have entries, when only some of those behind the averages do. */
+  partialMonths: number | null;
   /** The years that may already have been paid, latest first. */
   paidYears: number[];
   asksPrimaPaid: boolean;
@@ -52,7 +52,7 @@ export function questionsAt(employment: Employment, end: Day): Questions {
   return {
     assumptions: assumptionsAt(job, end, averages),
     asksAverages: !job.integral,
-    partialMonths: isPartial ? { months, monthsWithEntries } : null,
+    partialMonths: isPartial ? monthsWithEntries : null,
     paidYears: job.integral ? [] : yearsOf({ from: job.startDate, to: end }).slice(0, -1).reverse(),
     asksPrimaPaid: !job.integral && isPrimaMonth(end),
   };

@@ -88,6 +88,8 @@ export const selectEntryValue = createSelector(
   },
 );
 
+export type EntryValue = ReturnType<typeof selectEntryValue>;
+
 export const selectPrefilledPayments = createSelector([selectEmployment, selectToday], prefilledPayments);
 
 export const selectWithholding = createSelector(

@@ -38,7 +38,7 @@ export function ParametersCard(): ReactElement {
           ))}
         </View>
         {source && (
-          <Text variant="tab" tone="onBrandMuted">
+          <Text variant="caption" tone="onBrandMuted">
             {source}
           </Text>
         )}

@@ -15,7 +15,7 @@ import { Chips, type ChoiceProps } from '../../ui/Chips';
 import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
-import { EntryValue } from './EntryValue';
+import { SavedValue, TypedNotices, TypedValue } from './EntryValue';
 import { HoursField } from './HoursField';
 import { useDeleteEntry } from './useDeleteEntry';
 
@@ -38,16 +38,15 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
   }
 
   const kinds = HOUR_TYPES.map((value) => ({ value, label: strings().hourTypes[value] }));
-  const value = <EntryValue profile={profile} />;
-  // A tap on a saved entry leads with its working; a new one leads with the fields.
   return (
     <FormScreen
       title={t(existing ? 'overtime.editTitle' : 'overtime.add')}
       form={form}
       exit={exit}
       onSave={save}
+      summary={<TypedValue profile={profile} />}
     >
-      {existing && value}
+      {existing && <SavedValue profile={profile} entry={existing} />}
       <Section padded>
         <DateField name="date" label={t('overtime.date')} />
         <HoursField />
@@ -60,15 +59,14 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
         />
         <TextField name="note" label={t('overtime.note')} />
       </Section>
-      {existing ? (
+      <TypedNotices profile={profile} />
+      {existing && (
         <Button
           label={t('overtime.delete')}
           kind="plainDanger"
           icon="trash-2"
           onPress={async () => (await remove(existing)) && exit.leave()}
         />
-      ) : (
-        value
       )}
     </FormScreen>
   );

@@ -43,9 +43,11 @@ export function FurtherQuestions({ profile }: { profile: Profile }): ReactElemen
           )}
         </Section>
       )}
-      {partialMonths && <NoticeChip text={t('settlement.partialAverages', partialMonths)} />}
       {asksAverages && (
         <Section title={t('settlement.averages')} hint={t('settlement.averagesHint')} padded>
+          {partialMonths !== null && (
+            <NoticeChip text={t('settlement.partialAverages', { months: partialMonths })} />
+          )}
           {(['averageOvertime', 'averageNight'] as const).map((name) => (
             <MoneyField key={name} name={name} label={t(`lines.${name}`)} assumed={assumed[name]} />
           ))}

@@ -39,18 +39,18 @@ export function Notices({ notices, readOnly }: Props): ReactElement {
 
   return (
     <>
-      {notices.map((notice, index) => (
-        <NoticeChip
-          key={index}
-          text={t(`notices.${notice.id}`, notice)}
-          calm={notice.id === 'typedYear'}
-          action={
-            readOnly
-              ? undefined
-              : { label: t(`noticeActions.${notice.id}`, notice), onPress: () => resolve(notice) }
-          }
-        />
-      ))}
+      {notices.map((notice, index) => {
+        const action = { label: t(`noticeActions.${notice.id}`, notice), onPress: () => resolve(notice) };
+        const offered = notice.id === 'belowMinimum' ? { button: action } : { link: action };
+        return (
+          <NoticeChip
+            key={index}
+            text={t(`notices.${notice.id}`, notice)}
+            calm={notice.id === 'typedYear'}
+            {...(!readOnly && offered)}
+          />
+        );
+      })}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { StackScreen } from '../../navigation/frames';
 import { useAppSelector } from '../../store';
 import { CheckRow, type CheckProps } from '../../ui/CheckRow';
 import { Row } from '../../ui/Row';
-import { Footnote, Section } from '../../ui/Section';
+import { Section } from '../../ui/Section';
 import { VerdictView } from './VerdictView';
 
 export function ChecklistScreen(): ReactElement {
@@ -16,8 +16,20 @@ export function ChecklistScreen(): ReactElement {
     value: checklist[item] ?? false,
     onChange: (isTicked) => setChecklist({ ...checklist, [item]: isTicked }),
   });
+  const outcome = verdict ? (
+    <Row
+      testID="verdict"
+      icon={verdict.eligible ? 'check-circle' : 'x-circle'}
+      tone={verdict.eligible ? 'success' : 'error'}
+      label={t(verdict.eligible ? 'unemployment.eligible' : 'unemployment.notEligible')}
+      hint={t('unemployment.seeBelow')}
+      strong
+    />
+  ) : (
+    <Row icon="help-circle" tone="muted" label={t('unemployment.untouched')} />
+  );
   return (
-    <StackScreen title={t('unemployment.checklistTitle')}>
+    <StackScreen title={t('unemployment.checklistTitle')} summary={outcome}>
       <Section title={t('unemployment.instructions')}>
         {CONDITIONS.map((condition) => (
           <CheckRow key={condition} label={t(`conditions.${condition}`)} {...bind(condition)} />
@@ -28,22 +40,7 @@ export function ChecklistScreen(): ReactElement {
           {...bind('lowSalary')}
         />
       </Section>
-      {verdict ? (
-        <>
-          <Section>
-            <Row
-              testID="verdict"
-              icon={verdict.eligible ? 'check-circle' : 'x-circle'}
-              tone={verdict.eligible ? 'success' : 'error'}
-              label={t(verdict.eligible ? 'unemployment.eligible' : 'unemployment.notEligible')}
-              strong
-            />
-          </Section>
-          <VerdictView verdict={verdict} salaryLimit={salaryLimit} notices={notices} />
-        </>
-      ) : (
-        <Footnote>{t('unemployment.untouched')}</Footnote>
-      )}
+      {verdict && <VerdictView verdict={verdict} salaryLimit={salaryLimit} notices={notices} />}
     </StackScreen>
   );
 }

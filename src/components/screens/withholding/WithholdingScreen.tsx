@@ -1,8 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { capitalised, formatMonth } from '../../../services/format';
-import { readForm } from '../../../services/forms/fields';
 import {
   withholdingSchema,
   withholdingText,
@@ -11,42 +10,14 @@ import {
 import { strings, t } from '../../../services/i18n';
 import type { Profile } from '../../../services/persistence/records';
 import { saveWithholding } from '../../../services/store/operations';
-import {
-  selectPrefilledPayments,
-  selectWithholding,
-  type WithholdingView,
-} from '../../../services/store/results';
+import { selectPrefilledPayments } from '../../../services/store/results';
 import { selectActiveProfile, selectWithholdings } from '../../../services/store/selectors';
 import { FormScreen, useFormExit } from '../../navigation/FormScreen';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { CheckField, MoneyField } from '../../ui/form/fields';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
-import { WithholdingResult } from './WithholdingResult';
-
-/** The result for what is typed now; null while a field is wrong. */
-function useLiveResult(profile: Profile): WithholdingView {
-  const typed = useWatch();
-  const input = useMemo(() => readForm(withholdingSchema, typed), [typed]);
-  return useAppSelector((state) => selectWithholding(state, profile, input));
-}
-
-function Result({ profile }: { profile: Profile }): ReactElement {
-  return <WithholdingResult result={useLiveResult(profile)} />;
-}
-
-/** The percentage again, as the top of the screen is out of view while the months are edited. */
-function Summary({ profile }: { profile: Profile }): ReactElement {
-  const result = useLiveResult(profile);
-  return (
-    <Text variant="label" tabular aria-live="polite">
-      {result
-        ? t('withholding.summary', { pct: result.pct, amount: result.lines.withholding.amount })
-        : t('withholding.incomplete')}
-    </Text>
-  );
-}
+import { WithholdingResult, WithholdingSummary } from './WithholdingResult';
 
 function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
   const dispatch = useAppDispatch();
@@ -71,9 +42,9 @@ function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
       exit={exit}
       saveLabel={t('withholding.save')}
       onSave={save}
-      summary={<Summary profile={profile} />}
+      summary={<WithholdingSummary profile={profile} />}
     >
-      <Result profile={profile} />
+      <WithholdingResult profile={profile} />
       <Section title={t('withholding.deductions')} padded>
         <CheckField
           name="dependents"

@@ -91,7 +91,7 @@ export const withholding = {
   title: 'Withholding',
   caption: 'Procedure 2, for this half-year',
   thisMonth: "This month's withholding",
-  incomplete: 'Correct the marked amounts to see your percentage.',
+  incomplete: 'Correct the amount marked in red.',
   deductions: 'Your deductions',
   dependents: 'I have dependents',
   dependentsHint: 'Children who are minors or studying, or relatives you support.',
@@ -101,7 +101,7 @@ export const withholding = {
   monthsHint: 'Salary plus overtime, from your job. Correct it with your payslips.',
   otherPayments: 'Other payments in those months',
   otherPaymentsHint: 'Primas and transport allowance. Leave out cesantías.',
-  summary: 'Percentage: {{pct, pct}} · This month: {{amount, money}}',
+  summary: 'This month, at {{pct, pct}}',
   save: 'Save percentage to profile',
   saved: 'Percentage saved: {{pct, pct}}',
 };
@@ -126,6 +126,7 @@ export const overtime = {
   fewerHours: 'Half an hour less',
   moreHours: 'Half an hour more',
   note: 'Note (optional)',
+  savedValue: 'Saved value',
   delete: 'Delete entry',
 };
 
@@ -152,7 +153,7 @@ export const settlement = {
   averages: 'Extras a month, over the last year',
   averagesHint: 'They come from the hours you logged. You can correct them.',
   partialAverages:
-    'You have hours logged in only {{monthsWithEntries}} of {{months}} months. If you worked some in the others too, type your real average.',
+    'You have hours logged in only {{months}} of those months. If you worked some in the others too, type your real average.',
   calculate: 'Calculate settlement',
   resultTitle: 'Your settlement',
   totalCaption: "Before tax, and without the last month's pay, which is on the Pay tab.",
@@ -191,6 +192,7 @@ export const unemployment = {
   start: 'Check my eligibility',
   guides: 'Guides',
   checklistTitle: 'Unemployment support',
+  seeBelow: 'The details are under the list.',
   instructions: 'Tick what is true for you',
   untouched: 'Tick the boxes to see your result.',
   lowSalary: 'I earned up to {{limit, money}} a month',

@@ -5,8 +5,8 @@ export const problems = {
   storageFull:
     'No se guardó: la app llegó a su límite de datos. Exporta una copia y elimina registros antiguos.',
 
-  notJson: 'Los datos están incompletos o no son una copia de seguridad de esta app.',
-  notOurData: 'Los datos no son una copia de seguridad de esta app.',
+  notJson: 'Los datos están incompletos, dañados o no son de esta app.',
+  notOurData: 'Los datos no son de esta app.',
   newerData: 'Los datos son de una versión más nueva de la app. Actualízala para abrirlos.',
   damagedData: 'Hay un dato dañado (en {{path}}).',
   orphanRecords: 'Hay registros de un empleo que no aparece en los datos.',

@@ -92,7 +92,7 @@ export const withholding = {
   title: 'Retención en la fuente',
   caption: 'Procedimiento 2, para este semestre',
   thisMonth: 'Retención de este mes',
-  incomplete: 'Corrige los valores marcados para ver tu porcentaje.',
+  incomplete: 'Corrige el valor marcado en rojo.',
   deductions: 'Tus deducciones',
   dependents: 'Tengo dependientes',
   dependentsHint: 'Hijos menores o que estudian, o familiares a tu cargo.',
@@ -102,7 +102,7 @@ export const withholding = {
   monthsHint: 'Salario más extras, según tu empleo. Corrígelo con tus desprendibles.',
   otherPayments: 'Otros pagos de esos meses',
   otherPaymentsHint: 'Primas y auxilio de transporte. No incluyas cesantías.',
-  summary: 'Porcentaje: {{pct, pct}} · Este mes: {{amount, money}}',
+  summary: 'Este mes, al {{pct, pct}}',
   save: 'Guardar porcentaje en el empleo',
   saved: 'Porcentaje guardado: {{pct, pct}}',
 };
@@ -128,6 +128,7 @@ export const overtime = {
   fewerHours: 'Media hora menos',
   moreHours: 'Media hora más',
   note: 'Nota (opcional)',
+  savedValue: 'Valor guardado',
   delete: 'Eliminar registro',
 };
 
@@ -154,7 +155,7 @@ export const settlement = {
   averages: 'Extras al mes, en el último año',
   averagesHint: 'Salen de las horas que registraste. Puedes corregirlos.',
   partialAverages:
-    'Solo tienes horas registradas en {{monthsWithEntries}} de {{months}} meses. Si en los otros también hiciste, escribe tu promedio real.',
+    'Solo tienes horas registradas en {{months}} de esos meses. Si en los otros también hiciste extras, escribe tu promedio real.',
   calculate: 'Calcular liquidación',
   resultTitle: 'Tu liquidación',
   totalCaption: 'Antes de impuestos y sin el último sueldo, que está en Pago.',
@@ -193,6 +194,7 @@ export const unemployment = {
   start: 'Revisar mis requisitos',
   guides: 'Guías',
   checklistTitle: 'Subsidio al desempleo',
+  seeBelow: 'El detalle está debajo de la lista.',
   instructions: 'Marca lo que sea cierto en tu caso',
   untouched: 'Marca las casillas para ver tu resultado.',
   lowSalary: 'Ganaba hasta {{limit, money}} al mes',
