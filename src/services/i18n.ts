@@ -21,10 +21,9 @@ export type Language = 'es' | 'en';
 
 const i18n = createInstance();
 
-/** The device's first language if it is English; Spanish for any other. */
-export const language = (): Language => (getLocales()[0]?.languageCode === 'en' ? 'en' : 'es');
-
 let current: Strings = es;
+
+export const language = (): Language => (current === es ? 'es' : 'en');
 
 /** The current language's strings, for lists and lookups that need no interpolation. */
 export const strings = (): Strings => current;
@@ -45,10 +44,10 @@ const FORMATS: Record<string, (value: string) => string> = {
   kind: (value) => i18n.t(`hourTypes.${value}`),
 };
 
-/** Takes the language from the device. Runs before the first text is shown. */
+/** English on an English device and Spanish on any other. Runs before the first text is shown. */
 export function startI18n(): void {
+  current = getLocales()[0]?.languageCode === 'en' ? en : es;
   const lng = language();
-  current = lng === 'en' ? en : es;
   void i18n.init({
     lng,
     fallbackLng: false,

@@ -1,6 +1,7 @@
-/** Whether the text takes more than `limit` bytes in UTF-8. */
-export const exceedsBytes = (text: string, limit: number): boolean =>
-  text.length > limit || new TextEncoder().encode(text).length > limit;
+/** Text with its size in UTF-8. */
+export type Sized = { text: string; bytes: number };
+
+export const sized = (text: string): Sized => ({ text, bytes: new TextEncoder().encode(text).length });
 
 /** The lower-case words of a text, without accents or punctuation. */
 export const plainWords = (text: string): string[] =>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { APP } from '../../config/app';
 import { ArticleScreen } from '../screens/info/ArticleScreen';
 import { InfoScreen } from '../screens/info/InfoScreen';
@@ -16,9 +17,14 @@ import { SettlementScreen } from '../screens/settlement/SettlementScreen';
 import { ChecklistScreen } from '../screens/unemployment/ChecklistScreen';
 import { UnemploymentScreen } from '../screens/unemployment/UnemploymentScreen';
 import { WithholdingScreen } from '../screens/withholding/WithholdingScreen';
+import { Deferred } from '../ui/Deferred';
 import { useColors } from '../ui/theme';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useWarmUp } from './useWarmUp';
+
+// Already so on phones. In a browser it takes hidden tabs out of the layout and the focus order.
+enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -27,7 +33,13 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ navigation, children }) => (
+        <Deferred now={navigation.isFocused()}>{children}</Deferred>
+      )}
+    >
       <Tab.Screen name="Pay" component={PayScreen} />
       <Tab.Screen name="Overtime" getComponent={() => OvertimeScreen} />
       <Tab.Screen name="Settlement" getComponent={() => SettlementScreen} />
@@ -38,6 +50,7 @@ function Tabs(): ReactElement {
 }
 
 export function Navigator(): ReactElement {
+  useWarmUp();
   const { background } = useColors();
   return (
     <NavigationContainer

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SIZE } from '../../config/theme';
 import type { Tone } from './Text';
 import { useColors } from './theme';
@@ -9,7 +9,7 @@ export type IconName = keyof typeof Feather.glyphMap;
 type Props = { name: IconName; tone?: Tone; size?: number };
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, tone = 'muted', size = SIZE.icon }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, tone = 'muted', size = SIZE.icon }: Props): ReactElement {
   return (
     <Feather
       name={name}
@@ -19,4 +19,4 @@ export function Icon({ name, tone = 'muted', size = SIZE.icon }: Props): ReactEl
       aria-hidden
     />
   );
-}
+});

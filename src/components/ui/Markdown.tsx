@@ -7,6 +7,9 @@ const parser = MarkdownIt();
 /** An image would be a request to someone's server. */
 const RULES = { image: () => null };
 
+/** The first parse compiles the parser's patterns, which takes longer than any article. */
+export const warmUpMarkdown = (): unknown => parser.parse('## a\n\n- **b** [c](https://d)\n\n1. e', {});
+
 type Props = { children: string; onLink: (url: string) => void };
 
 export function Markdown({ children, onLink }: Props): ReactElement {

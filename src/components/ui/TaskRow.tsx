@@ -4,7 +4,7 @@ import { Row } from './Row';
 import { useToast } from './Toast';
 import { afterPaint, useTask } from './useTask';
 
-type Props = Pick<ComponentProps<typeof Row>, 'icon' | 'label' | 'hint'> & {
+type Props = Pick<ComponentProps<typeof Row>, 'icon' | 'label' | 'hint' | 'testID'> & {
   work: () => Promise<unknown>;
   /** Where a failure is shown, if not in a toast. */
   onError?: (message: string) => void;

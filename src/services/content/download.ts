@@ -1,7 +1,7 @@
 import axios, { isAxiosError } from 'axios';
 import { LIMITS } from '../../config/limits';
 import { asProblem, Problem } from '../problem';
-import { exceedsBytes } from '../text';
+import { sized } from '../text';
 import { checkContent } from './content';
 import type { Content } from './schema';
 
@@ -37,7 +37,7 @@ export async function downloadContent(
   timeoutMs: number = LIMITS.contentTimeoutMs,
 ): Promise<Content> {
   const text = await downloadText(url, timeoutMs);
-  if (exceedsBytes(text, LIMITS.contentBytes)) throw new Problem('contentTooLarge');
+  if (sized(text).bytes > LIMITS.contentBytes) throw new Problem('contentTooLarge');
   try {
     return checkContent(JSON.parse(text));
   } catch (error) {

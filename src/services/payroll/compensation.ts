@@ -3,7 +3,7 @@ import { days360, MONTH_DAYS, YEAR_DAYS, type Day } from './dates';
 import type { Service } from './benefits';
 import { line, step, type Line, type Step } from './line';
 import type { Termination } from './model';
-import { exact, round } from './money';
+import { exact, round, share } from './money';
 import { salaryOn } from './salary';
 
 const { citation, upperTierWages, lowerTier, upperTier, workOrLabourMinDays } = LAW.compensation;
@@ -32,7 +32,7 @@ function withTerm(
   const left = agreedEnd ? Math.max(0, days360(job.startDate, agreedEnd) - days360(job.startDate, end)) : 0;
   const minimum = job.contractType === 'work_or_labour' ? workOrLabourMinDays : 0;
   const days = Math.max(left, minimum);
-  const amount = round(exact(base).mul(days).div(MONTH_DAYS));
+  const amount = share(base, days, MONTH_DAYS);
   return {
     amount,
     steps: [

@@ -2,6 +2,8 @@ import Fraction from 'fraction.js';
 
 export type Exact = Fraction;
 
+/** No rate has more than eight decimals. */
+const SCALE = 1e8;
 const decimals = new Map<number, Exact>();
 
 /** The exact value of a number as it is written: 0.35 is 35/100, not the nearest binary float. */
@@ -9,7 +11,7 @@ export function exact(value: number): Exact {
   if (Number.isInteger(value)) return new Fraction(value);
   let fraction = decimals.get(value);
   if (!fraction) {
-    fraction = new Fraction(value.toFixed(8));
+    fraction = new Fraction(Math.round(value * SCALE), SCALE);
     decimals.set(value, fraction);
   }
   return fraction;
@@ -23,9 +25,15 @@ export const round = (value: Exact): number => value.round().valueOf();
 /** Half-up to two decimals, for percentages and for showing a step that the law leaves unrounded. */
 export const twoDecimals = (value: Exact): number => value.round(2).valueOf();
 
-/** `round(amount × numerator ÷ denominator)` */
-export const share = (amount: number, numerator: number, denominator = 1): number =>
-  round(exact(amount).mul(exact(numerator)).div(denominator));
+/**
+ * `round(amount × rate ÷ divisor)` for a whole amount and divisor, none negative. It runs for every entry
+ * of a year, so it divides integers once instead of reducing a fraction at each step.
+ */
+export function share(amount: number, rate: number, divisor = 1): number {
+  const numerator = BigInt(amount) * BigInt(Math.round(rate * SCALE));
+  const denominator = BigInt(divisor * SCALE);
+  return Number((2n * numerator + denominator) / (2n * denominator));
+}
 
 export const least = (...values: Exact[]): Exact => values.reduce((a, b) => (b.lt(a) ? b : a));
 

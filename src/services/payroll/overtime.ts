@@ -2,7 +2,7 @@ import { LAW } from '../../config/law';
 import { addDays, compareDates, monthSpan, weekOf, type Day, type Month } from './dates';
 import { line, step, type Line, type Step } from './line';
 import { HOUR_TYPES, type HourType, type Job, type Timesheet, type Work } from './model';
-import { exact, round, sum, type Exact } from './money';
+import { share, sum } from './money';
 import { track, type Calendar, type Parameters, type Provenance } from './parameters';
 import { isInJob, salaryOn } from './salary';
 import { entriesIn } from './timesheet';
@@ -13,15 +13,16 @@ export type OvertimeRow<T extends Work> = { entry: T; value: number; flags: Flag
 const isCapped = (type: HourType): boolean => type.endsWith('OT');
 
 /** What an hour is multiplied by. The salary already pays a night hour, so that kind earns its rate alone. */
-const factorOf = (type: HourType, { surchargeRates }: Parameters): Exact =>
-  exact(surchargeRates[type]).add(type === 'night' ? 0 : 1);
+const factorOf = (type: HourType, { surchargeRates }: Parameters): number =>
+  surchargeRates[type] + (type === 'night' ? 0 : 1);
 
 /** Part-time pay is proportional, so an hour is never worth less than an hour of the minimum wage. */
 const hourlyBase = (job: Job, day: Day, { minWage }: Parameters): number =>
   Math.max(salaryOn(job, day), minWage);
 
-const priceOf = (salary: number, hours: number, factor: Exact, { monthlyHours }: Parameters): number =>
-  round(factor.mul(exact(hours)).mul(salary).div(monthlyHours));
+/** In half hours, which are whole numbers. */
+const priceOf = (salary: number, hours: number, factor: number, { monthlyHours }: Parameters): number =>
+  share(salary * hours * 2, factor, monthlyHours * 2);
 
 function valueOf(job: Job, { date, type, hours }: Work, calendar: Calendar): number {
   if (job.integral) return 0;
@@ -39,7 +40,7 @@ export function entryLine(job: Job, entry: Work, calendar: Calendar): Line {
   const parameters = calendar(date);
   const salary = hourlyBase(job, date, parameters);
   const amount = valueOf(job, entry, calendar);
-  const factor = factorOf(type, parameters).valueOf();
+  const factor = factorOf(type, parameters);
   const sundayRate = parameters.surchargeRates.sunday;
   return line(
     'entry',
@@ -51,7 +52,7 @@ export function entryLine(job: Job, entry: Work, calendar: Calendar): Line {
     type === 'sunday' &&
       step('sundayAlone', {
         rate: sundayRate,
-        amount: priceOf(salary, hours, exact(sundayRate), parameters),
+        amount: priceOf(salary, hours, sundayRate, parameters),
       }),
   );
 }

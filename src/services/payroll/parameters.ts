@@ -1,4 +1,4 @@
-import { compareDates, inYear, yearOf, yearSpan, type Day } from './dates';
+import { compareDates, inYear, monthOf, yearOf, yearSpan, type Day } from './dates';
 import type { YearFigures } from './model';
 import { nearestYear, type ParameterYear } from './parameterYear';
 
@@ -54,9 +54,11 @@ export function createCalendar(
   chosenYear: number | null = null,
 ): Calendar {
   const latestFirst = timeline(published).reverse();
-  const resolved = new Map<string, Parameters>();
 
-  function resolve(rules: Rules, year: number): Parameters {
+  function resolve(realDay: Day): Parameters {
+    const day = chosenYear === null ? realDay : inYear(realDay, chosenYear);
+    const { rules } = latestFirst.find(({ from }) => from <= day) ?? (latestFirst.at(-1) as Period);
+    const year = yearOf(day);
     const nearest = nearestYear(published, year);
     const typed = nearest.year === year ? undefined : typedYears.find((each) => each.year === year);
     const { minWage, transportAllowance, uvt, year: takenFrom } = typed ?? nearest;
@@ -64,13 +66,16 @@ export function createCalendar(
     return { ...rules, minWage, transportAllowance, uvt, provenance };
   }
 
-  return (realDay) => {
-    const day = chosenYear === null ? realDay : inYear(realDay, chosenYear);
-    const period = latestFirst.find(({ from }) => from <= day) ?? (latestFirst.at(-1) as Period);
-    const key = period.from + day.slice(0, 4);
+  // Within a month, the parameters can differ only if a change falls after its first day.
+  const splitMonths = new Set(
+    latestFirst.filter(({ from }) => !from.endsWith('-01')).map(({ from }) => from.slice(5, 7)),
+  );
+  const resolved = new Map<string, Parameters>();
+  return (day) => {
+    const key = splitMonths.has(day.slice(5, 7)) ? day : monthOf(day);
     let parameters = resolved.get(key);
     if (!parameters) {
-      parameters = resolve(period.rules, yearOf(day));
+      parameters = resolve(day);
       resolved.set(key, parameters);
     }
     return parameters;

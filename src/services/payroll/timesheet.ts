@@ -2,9 +2,11 @@ import { monthOf, monthsOf, overlap, type Month, type Span } from './dates';
 import type { Job, Timesheet, Work } from './model';
 import { jobSpan } from './salary';
 
-export function toTimesheet<T extends Work>(entries: readonly T[]): Record<Month, T[]> {
+export function toTimesheet<T extends Work>(entries: readonly T[]): Timesheet<T> {
   const timesheet: Record<Month, T[]> = {};
   for (const entry of entries) (timesheet[monthOf(entry.date)] ??= []).push(entry);
+  // Redux Toolkit walks into whatever is not frozen, which on a first save would be every entry.
+  Object.values(timesheet).forEach(Object.freeze);
   return timesheet;
 }
 

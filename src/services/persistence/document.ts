@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { APP } from '../../config/app';
-import { allEntries, toTimesheet } from '../payroll/timesheet';
+import { sum } from '../payroll/money';
+import { toTimesheet } from '../payroll/timesheet';
 import { Problem } from '../problem';
+import { sized, type Sized } from '../text';
 import {
   EntrySchema,
   IdSchema,
@@ -56,12 +58,30 @@ const DocumentSchema = v.strictObject({
 });
 type Document = v.InferOutput<typeof DocumentSchema>;
 
-const mapValues = <A, B>(record: Record<string, A>, change: (value: A) => B): Record<string, B> =>
-  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
+/** Each month's rows as JSON without the brackets. A save changes one month, and writes only that one afresh. */
+const writtenMonths = new WeakMap<readonly Entry[], Sized>();
 
-export function writeDocument({ entries, ...records }: UserData): string {
-  const rows = mapValues(entries, (timesheet) => allEntries(timesheet).map(toRow));
-  return JSON.stringify({ app: APP.slug, version: VERSION, ...records, entries: rows } satisfies Document);
+function writeMonth(entries: readonly Entry[]): Sized {
+  const written = writtenMonths.get(entries) ?? sized(JSON.stringify(entries.map(toRow)).slice(1, -1));
+  writtenMonths.set(entries, written);
+  return written;
+}
+
+/** The parts with commas between them, inside ASCII brackets. */
+function enclose(opening: string, parts: Sized[], closing: string): Sized {
+  const text = `${opening}${parts.map((part) => part.text).join(',')}${closing}`;
+  return { text, bytes: text.length + sum(parts.map((part) => part.bytes - part.text.length)) };
+}
+
+export function writeDocument({ entries, ...records }: UserData): Sized {
+  const head = JSON.stringify({ app: APP.slug, version: VERSION, ...records } satisfies Omit<
+    Document,
+    'entries'
+  >);
+  const jobs = Object.entries(entries).map(([profileId, timesheet]) =>
+    enclose(`"${profileId}":[`, Object.values(timesheet).map(writeMonth), ']'),
+  );
+  return enclose('{', [sized(head.slice(1, -1)), enclose('"entries":{', jobs, '}')], '}');
 }
 
 function parseJson(text: string): unknown {
@@ -101,6 +121,8 @@ export function readDocument(text: string): UserData {
   checkReferences(parsed.output);
 
   const { profiles, withholdings, scenarios, settings, entries } = parsed.output;
-  const timesheets = mapValues(entries, (rows) => toTimesheet(rows.map(toEntry)));
+  const timesheets = Object.fromEntries(
+    Object.entries(entries).map(([profileId, rows]) => [profileId, toTimesheet(rows.map(toEntry))]),
+  );
   return { profiles, entries: timesheets, withholdings, scenarios, settings };
 }

@@ -8,6 +8,7 @@ import type { Content } from '../content/schema';
 import { later, type Day } from '../payroll/dates';
 import { readStored, writeStored } from '../persistence/storage';
 import { Problem } from '../problem';
+import { sized } from '../text';
 import type { RootState, Thunk } from './store';
 
 type Cache = { content: Content; fetchedAt: string };
@@ -49,7 +50,7 @@ export const refreshContent =
     const published = await downloadContent(url, timeoutMs);
     if (published.version <= selectContent(getState()).version) return false;
     const cache = { content: published, fetchedAt: timestamp() };
-    await writeStored('content', JSON.stringify(cache));
+    await writeStored('content', sized(JSON.stringify(cache)));
     dispatch(content.actions.cached(cache));
     return true;
   };

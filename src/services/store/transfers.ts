@@ -17,7 +17,7 @@ import { applyActions, overwrite, update } from './userData';
 // Moving the user's data into and out of files. A function that picks a file gives null if the user cancels.
 
 export const exportBackup = (): Thunk => (_dispatch, getState) =>
-  exportFile('copia', 'json', writeDocument(getState().userData.data));
+  exportFile('copia', 'json', writeDocument(getState().userData.data).text);
 
 /** The stored text exactly as it is, when it cannot be read. */
 export const exportRawData = (raw: string): Promise<void> => exportFile('datos', 'json', raw);

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { entrySchema, entryText } from '../../../services/forms/entryForm';
 import { strings, t } from '../../../services/i18n';
@@ -9,9 +9,10 @@ import { saveEntry } from '../../../services/store/operations';
 import { selectActiveProfile, selectEntry, selectNewEntryDate } from '../../../services/store/selectors';
 import { FormScreen, useFormExit } from '../../navigation/FormScreen';
 import type { RouteProps, Routes } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store';
+import { useAppDispatch, useAppSelector, useInitial } from '../../store';
 import { Button } from '../../ui/Button';
 import { Chips, type ChoiceProps } from '../../ui/Chips';
+import { Deferred } from '../../ui/Deferred';
 import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
@@ -26,9 +27,9 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
   const toast = useToast();
   const exit = useFormExit();
   const remove = useDeleteEntry(profile.id);
-  const [existing] = useState(useAppSelector((state) => selectEntry(state, profile.id, target)));
+  const existing = useInitial((state) => selectEntry(state, profile.id, target));
   const form = useForm({
-    defaultValues: entryText(existing, useAppSelector(selectNewEntryDate)),
+    defaultValues: entryText(existing, useInitial(selectNewEntryDate)),
     resolver: valibotResolver(entrySchema),
   });
 
@@ -57,7 +58,9 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
           options={kinds}
           as={KindGrid}
         />
-        <TextField name="note" label={t('overtime.note')} />
+        <Deferred>
+          <TextField name="note" label={t('overtime.note')} />
+        </Deferred>
       </Section>
       <TypedNotices profile={profile} />
       {existing && (

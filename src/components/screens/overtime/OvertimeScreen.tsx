@@ -1,6 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LAW } from '../../../config/law';
 import { t } from '../../../services/i18n';
 import { monthOf } from '../../../services/payroll/dates';
@@ -39,7 +38,6 @@ function MonthHours({ profile }: { profile: Profile }): ReactElement {
   const header = (
     <>
       <Band>
-        <MonthPicker month={month} onChange={(next) => dispatch(session.actions.overtimeMonthChosen(next))} />
         <Hero line={total} label={t('overtime.total')} />
       </Band>
       <Notices notices={notices} />
@@ -48,22 +46,25 @@ function MonthHours({ profile }: { profile: Profile }): ReactElement {
   );
   return (
     <TabScreen title={<JobPicker profile={profile} />} scrolls={false} banner={<ListBanner />}>
-      <GestureHandlerRootView>
-        <FlatList
-          data={items}
-          keyExtractor={({ entry }) => entry.id}
-          renderItem={({ item }) => <EntryRow {...item} onEdit={edit} onDelete={remove} />}
-          ListHeaderComponent={header}
-          ListEmptyComponent={
-            <EmptyState icon="clock" title={t('overtime.empty')} body={t('overtime.emptyBody')} />
-          }
-          contentContainerStyle={styles.list}
-          initialNumToRender={6}
-          maxToRenderPerBatch={4}
-          windowSize={5}
-        />
-        <Fab label={t('overtime.add')} onPress={() => navigation.navigate('Entry')} />
-      </GestureHandlerRootView>
+      <Band>
+        <MonthPicker month={month} onChange={(next) => dispatch(session.actions.overtimeMonthChosen(next))} />
+      </Band>
+      {/* A new list for each month starts at its top, with only the first rows drawn. */}
+      <FlatList
+        key={profile.id + month}
+        data={items}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={({ item }) => <EntryRow {...item} onEdit={edit} onDelete={remove} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState icon="clock" title={t('overtime.empty')} body={t('overtime.emptyBody')} />
+        }
+        contentContainerStyle={styles.list}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+      />
+      <Fab label={t('overtime.add')} onPress={() => navigation.navigate('Entry')} />
     </TabScreen>
   );
 }

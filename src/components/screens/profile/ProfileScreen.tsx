@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { profileSchema, profileText, type ProfileFields } from '../../../services/forms/profileForm';
 import { strings, t } from '../../../services/i18n';
@@ -8,8 +8,9 @@ import { saveProfile } from '../../../services/store/operations';
 import { selectCalendar, selectProfile, selectToday } from '../../../services/store/selectors';
 import { FormScreen, useFormExit } from '../../navigation/FormScreen';
 import type { RouteProps } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store';
+import { useAppDispatch, useAppSelector, useInitial } from '../../store';
 import { Chips } from '../../ui/Chips';
+import { Deferred } from '../../ui/Deferred';
 import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
 import { Select } from '../../ui/form/Select';
 import { Section } from '../../ui/Section';
@@ -21,8 +22,7 @@ import { SalaryHistory } from './SalaryHistory';
 export function ProfileScreen({ navigation, route }: RouteProps<'Profile'>): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  // The job as it was on opening: the form must not change while it closes after a save or delete.
-  const [existing] = useState(useAppSelector((state) => selectProfile(state, route.params?.id)));
+  const existing = useInitial((state) => selectProfile(state, route.params?.id));
   const context = { existing, today: useAppSelector(selectToday), calendar: useAppSelector(selectCalendar) };
   const form = useForm({
     defaultValues: profileText(existing),
@@ -45,27 +45,31 @@ export function ProfileScreen({ navigation, route }: RouteProps<'Profile'>): Rea
       </Section>
       <Section title={t('profile.contract')} padded>
         <DateField name="startDate" label={t('profile.startDate')} />
-        <ChoiceField name="contractType" label={t('profile.contractType')} options={contracts} as={Chips} />
-        <DateField name="endDate" label={t('profile.endDate')} hint={t('profile.endDateHint')} clearable />
+        <Deferred>
+          <ChoiceField name="contractType" label={t('profile.contractType')} options={contracts} as={Chips} />
+          <DateField name="endDate" label={t('profile.endDate')} hint={t('profile.endDateHint')} clearable />
+        </Deferred>
       </Section>
-      <SalaryHistory />
-      <Section title={t('profile.more')} padded>
-        <ChoiceField
-          name="riskClass"
-          label={t('profile.riskClass')}
-          hint={t('profile.riskHint')}
-          options={risks}
-          as={Select}
-        />
-        <TextField
-          name="withholdingPct"
-          label={t('profile.withholdingPct')}
-          hint={t('profile.withholdingHint')}
-          inputMode="decimal"
-          placeholder="%"
-        />
-      </Section>
-      {existing && <DeleteJob profile={existing} onDeleted={exit.leave} />}
+      <Deferred>
+        <SalaryHistory />
+        <Section title={t('profile.more')} padded>
+          <ChoiceField
+            name="riskClass"
+            label={t('profile.riskClass')}
+            hint={t('profile.riskHint')}
+            options={risks}
+            as={Select}
+          />
+          <TextField
+            name="withholdingPct"
+            label={t('profile.withholdingPct')}
+            hint={t('profile.withholdingHint')}
+            inputMode="decimal"
+            placeholder="%"
+          />
+        </Section>
+        {existing && <DeleteJob profile={existing} onDeleted={exit.leave} />}
+      </Deferred>
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ export function BackupSettings(): ReactElement {
   return (
     <Section title={t('settings.backup')} hint={t('settings.backupHint')}>
       <TaskRow
+        testID="backup"
         icon="upload"
         label={t('settings.exportBackup')}
         hint={t('settings.exportBackupHint')}

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { capitalised, formatMonth } from '../../../services/format';
 import {
@@ -13,7 +13,8 @@ import { saveWithholding } from '../../../services/store/operations';
 import { selectPrefilledPayments } from '../../../services/store/results';
 import { selectActiveProfile, selectWithholdings } from '../../../services/store/selectors';
 import { FormScreen, useFormExit } from '../../navigation/FormScreen';
-import { useAppDispatch, useAppSelector } from '../../store';
+import { useAppDispatch, useAppSelector, useInitial } from '../../store';
+import { Deferred } from '../../ui/Deferred';
 import { CheckField, MoneyField } from '../../ui/form/fields';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
@@ -23,8 +24,8 @@ function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const exit = useFormExit();
-  const [prefilled] = useState(useAppSelector((state) => selectPrefilledPayments(state, profile)));
-  const [last] = useAppSelector((state) => selectWithholdings(state, profile));
+  const prefilled = useInitial((state) => selectPrefilledPayments(state, profile));
+  const [last] = useInitial((state) => selectWithholdings(state, profile));
   const form = useForm({
     defaultValues: withholdingText(prefilled, last),
     resolver: valibotResolver(withholdingSchema),
@@ -45,31 +46,33 @@ function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
       summary={<WithholdingSummary profile={profile} />}
     >
       <WithholdingResult profile={profile} />
-      <Section title={t('withholding.deductions')} padded>
-        <CheckField
-          name="dependents"
-          label={t('withholding.dependents')}
-          hint={t('withholding.dependentsHint')}
-        />
-        <MoneyField name="housingInterest" label={t('withholding.housingInterest')} />
-        <MoneyField name="voluntaryPension" label={t('withholding.voluntaryPension')} />
-      </Section>
-      <Section title={t('withholding.months')} hint={t('withholding.monthsHint')} padded>
-        {prefilled.months.map(({ month }, index) => (
+      <Deferred>
+        <Section title={t('withholding.deductions')} padded>
+          <CheckField
+            name="dependents"
+            label={t('withholding.dependents')}
+            hint={t('withholding.dependentsHint')}
+          />
+          <MoneyField name="housingInterest" label={t('withholding.housingInterest')} />
+          <MoneyField name="voluntaryPension" label={t('withholding.voluntaryPension')} />
+        </Section>
+        <Section title={t('withholding.months')} hint={t('withholding.monthsHint')} padded>
+          {prefilled.months.map(({ month }, index) => (
+            <MoneyField
+              key={month}
+              name={`months.${index}.taxable`}
+              label={capitalised(formatMonth(month, strings().locale))}
+              inline
+            />
+          ))}
           <MoneyField
-            key={month}
-            name={`months.${index}.taxable`}
-            label={capitalised(formatMonth(month, strings().locale))}
+            name="otherPayments"
+            label={t('withholding.otherPayments')}
+            hint={t('withholding.otherPaymentsHint')}
             inline
           />
-        ))}
-        <MoneyField
-          name="otherPayments"
-          label={t('withholding.otherPayments')}
-          hint={t('withholding.otherPaymentsHint')}
-          inline
-        />
-      </Section>
+        </Section>
+      </Deferred>
     </FormScreen>
   );
 }
