@@ -24,3 +24,6 @@ export const TOAST_MS = { plain: 3000, long: 8000 } as const;
 
 /** How often an open app checks whether midnight has passed. */
 export const DAY_CHECK_MS = 60_000;
+
+/** How long background work waits, so that the screen in sight is painted first. */
+export const IDLE_MS = 300;

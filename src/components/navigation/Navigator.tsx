@@ -17,10 +17,10 @@ import { SettlementScreen } from '../screens/settlement/SettlementScreen';
 import { ChecklistScreen } from '../screens/unemployment/ChecklistScreen';
 import { UnemploymentScreen } from '../screens/unemployment/UnemploymentScreen';
 import { WithholdingScreen } from '../screens/withholding/WithholdingScreen';
-import { Deferred } from '../ui/Deferred';
 import { useColors } from '../ui/theme';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { TabContent } from './TabContent';
 import { useWarmUp } from './useWarmUp';
 
 // Already so on phones. In a browser it takes hidden tabs out of the layout and the focus order.
@@ -36,9 +36,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, lazy: false }}
-      screenLayout={({ navigation, children }) => (
-        <Deferred now={navigation.isFocused()}>{children}</Deferred>
-      )}
+      screenLayout={({ route, children }) => <TabContent name={route.name}>{children}</TabContent>}
     >
       <Tab.Screen name="Pay" component={PayScreen} />
       <Tab.Screen name="Overtime" getComponent={() => OvertimeScreen} />

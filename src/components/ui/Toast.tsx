@@ -1,5 +1,6 @@
 import {
   createContext,
+  startTransition,
   useCallback,
   useContext,
   useEffect,
@@ -63,7 +64,11 @@ function Toast({ message, onDone }: { message: Message; onDone: () => void }): R
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [message, setMessage] = useState<Message | null>(null);
-  const show = useCallback<ShowToast>((text, options) => setMessage({ ...options, text }), []);
+  // As a transition, so that it does not hold up the change that it reports.
+  const show = useCallback<ShowToast>(
+    (text, options) => startTransition(() => setMessage({ ...options, text })),
+    [],
+  );
   const hide = useCallback(() => setMessage(null), []);
   // The next touch moves on from a plain message, so that "Saved" never hangs over another form.
   function noticeTouch(): boolean {

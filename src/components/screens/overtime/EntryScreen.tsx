@@ -62,7 +62,9 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
           <TextField name="note" label={t('overtime.note')} />
         </Deferred>
       </Section>
-      <TypedNotices profile={profile} />
+      <Deferred>
+        <TypedNotices profile={profile} />
+      </Deferred>
       {existing && (
         <Button
           label={t('overtime.delete')}

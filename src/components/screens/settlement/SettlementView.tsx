@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { t } from '../../../services/i18n';
 import { figureNotices } from '../../../services/payroll/notices';
 import type { Settlement } from '../../../services/payroll/settlement';
+import { Deferred } from '../../ui/Deferred';
 import { Band, Hero } from '../../ui/Hero';
 import { LineRow } from '../../ui/LineRow';
 import { Row } from '../../ui/Row';
@@ -42,12 +43,16 @@ export function SettlementView({
           line={lines.prima}
           hint={termination.primaPaid && lines.prima.amount > 0 && t('settlement.alreadyPaid')}
         />
-        <LineRow line={lines.vacation} />
-        <LineRow line={lines.compensation} />
+        <Deferred>
+          <LineRow line={lines.vacation} />
+          <LineRow line={lines.compensation} />
+        </Deferred>
       </Section>
-      <Section title={t('settlement.reference')}>
-        <LineRow line={lines.cesantias} hint={fundHint(yearsInFund)} />
-      </Section>
+      <Deferred>
+        <Section title={t('settlement.reference')}>
+          <LineRow line={lines.cesantias} hint={fundHint(yearsInFund)} />
+        </Section>
+      </Deferred>
     </>
   );
 }

@@ -1,8 +1,7 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { formatMoney, formatPercentage } from '../../../services/format';
-import { readForm } from '../../../services/forms/fields';
-import { withholdingSchema } from '../../../services/forms/withholdingForm';
+import { readWithholding } from '../../../services/forms/withholdingForm';
 import { strings, t } from '../../../services/i18n';
 import type { Profile } from '../../../services/persistence/records';
 import { selectWithholding, type WithholdingView } from '../../../services/store/results';
@@ -15,8 +14,7 @@ import { Notices } from '../shared/Notices';
 
 /** The result for what is typed now; null while a field is wrong. */
 function useLiveResult(profile: Profile): WithholdingView {
-  const typed = useWatch();
-  const input = useMemo(() => readForm(withholdingSchema, typed), [typed]);
+  const input = readWithholding(useWatch());
   return useAppSelector((state) => selectWithholding(state, profile, input));
 }
 

@@ -13,7 +13,7 @@ import { saveWithholding } from '../../../services/store/operations';
 import { selectPrefilledPayments } from '../../../services/store/results';
 import { selectActiveProfile, selectWithholdings } from '../../../services/store/selectors';
 import { FormScreen, useFormExit } from '../../navigation/FormScreen';
-import { useAppDispatch, useAppSelector, useInitial } from '../../store';
+import { useAppDispatch, useInitial } from '../../store';
 import { Deferred } from '../../ui/Deferred';
 import { CheckField, MoneyField } from '../../ui/form/fields';
 import { Section } from '../../ui/Section';
@@ -78,6 +78,6 @@ function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
 }
 
 export function WithholdingScreen(): ReactElement | null {
-  const profile = useAppSelector(selectActiveProfile);
+  const profile = useInitial(selectActiveProfile);
   return profile ? <WithholdingForm profile={profile} /> : null;
 }
