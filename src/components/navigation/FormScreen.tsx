@@ -1,9 +1,10 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { t } from '../../services/i18n';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { SubmitButton } from '../ui/form/SubmitButton';
+import type { SchemaForm } from '../ui/form/useSchemaForm';
 import { StackScreen } from './frames';
 import { useAppNavigation } from './routes';
 
@@ -45,7 +46,7 @@ export function useFormExit(close?: () => void): FormExit {
 
 type Props<Text extends FieldValues, Value> = {
   title: string;
-  form: UseFormReturn<Text, unknown, Value>;
+  form: SchemaForm<Text, Value>;
   exit: FormExit;
   saveLabel?: string;
   /** The screen closes when this resolves. */
@@ -61,7 +62,7 @@ export function FormScreen<Text extends FieldValues, Value>(props: Props<Text, V
     <SubmitButton form={form} label={saveLabel} onSubmit={(value) => onSave(value).then(exit.leave)} />
   );
   return (
-    <FormProvider {...form}>
+    <FormProvider {...form.methods}>
       <StackScreen title={title} summary={summary} footer={footer}>
         {children}
       </StackScreen>

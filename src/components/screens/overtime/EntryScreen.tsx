@@ -1,6 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { entrySchema, entryText } from '../../../services/forms/entryForm';
 import { strings, t } from '../../../services/i18n';
 import { HOUR_TYPES, type HourType } from '../../../services/payroll/model';
@@ -14,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { Chips, type ChoiceProps } from '../../ui/Chips';
 import { Deferred } from '../../ui/Deferred';
 import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
 import { SavedValue, TypedNotices, TypedValue } from './EntryValue';
@@ -28,9 +27,8 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
   const exit = useFormExit();
   const remove = useDeleteEntry(profile.id);
   const existing = useInitial((state) => selectEntry(state, profile.id, target));
-  const form = useForm({
+  const form = useSchemaForm(entrySchema, {
     defaultValues: entryText(existing, useInitial(selectNewEntryDate)),
-    resolver: valibotResolver(entrySchema),
   });
 
   async function save(fields: EntryFields): Promise<void> {
@@ -51,14 +49,14 @@ function EntryForm({ profile, target }: { profile: Profile; target: Routes['Entr
       <Section padded>
         <DateField name="date" label={t('overtime.date')} />
         <HoursField />
-        <ChoiceField
-          name="type"
-          label={t('overtime.type')}
-          hint={t('overtime.typeHint')}
-          options={kinds}
-          as={KindGrid}
-        />
         <Deferred>
+          <ChoiceField
+            name="type"
+            label={t('overtime.type')}
+            hint={t('overtime.typeHint')}
+            options={kinds}
+            as={KindGrid}
+          />
           <TextField name="note" label={t('overtime.note')} />
         </Deferred>
       </Section>

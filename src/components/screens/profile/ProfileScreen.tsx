@@ -1,6 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { profileSchema, profileText, type ProfileFields } from '../../../services/forms/profileForm';
 import { strings, t } from '../../../services/i18n';
 import { CONTRACT_TYPES, RISK_CLASSES } from '../../../services/payroll/model';
@@ -13,6 +11,7 @@ import { Chips } from '../../ui/Chips';
 import { Deferred } from '../../ui/Deferred';
 import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
 import { Select } from '../../ui/form/Select';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
 import { DeleteJob } from './DeleteJob';
@@ -24,10 +23,7 @@ export function ProfileScreen({ navigation, route }: RouteProps<'Profile'>): Rea
   const toast = useToast();
   const existing = useInitial((state) => selectProfile(state, route.params?.id));
   const context = { existing, today: useAppSelector(selectToday), calendar: useAppSelector(selectCalendar) };
-  const form = useForm({
-    defaultValues: profileText(existing),
-    resolver: valibotResolver(profileSchema(context)),
-  });
+  const form = useSchemaForm(profileSchema(context), { defaultValues: profileText(existing) });
   const exit = useFormExit(() => navigation.popTo('Tabs', { screen: 'Pay' }));
 
   async function save(fields: ProfileFields): Promise<void> {

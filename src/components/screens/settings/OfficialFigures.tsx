@@ -1,6 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { figuresSchema, figuresText } from '../../../services/forms/figuresForm';
 import { t } from '../../../services/i18n';
 import { FIGURE_NAMES, type YearFigures } from '../../../services/payroll/model';
@@ -10,6 +9,7 @@ import { useAppDispatch, useAppSelector, useAttempt } from '../../store';
 import { Button } from '../../ui/Button';
 import { MoneyField } from '../../ui/form/fields';
 import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
 
@@ -20,7 +20,7 @@ export function OfficialFigures({ year }: { year: number }): ReactElement {
   const toast = useToast();
   const typed = useAppSelector((state) => selectTypedFigures(state, year));
   const known = useAppSelector((state) => selectNearestPublished(state, year));
-  const form = useForm({ values: figuresText(typed), resolver: valibotResolver(figuresSchema(year, known)) });
+  const form = useSchemaForm(figuresSchema(year, known), { values: figuresText(typed) });
 
   async function save(figures: YearFigures): Promise<void> {
     await dispatch(saveTypedFigures(figures));
@@ -32,7 +32,7 @@ export function OfficialFigures({ year }: { year: number }): ReactElement {
   }
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...form.methods}>
       <Section title={t('settings.figures', { year })} hint={t('settings.figuresHint')} padded>
         {FIGURE_NAMES.map((name) => (
           <MoneyField

@@ -1,6 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import {
   DATED_ANSWERS,
   settlementSchema,
@@ -16,6 +15,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store';
 import { ChoiceField, DateField, TextField } from '../../ui/form/fields';
 import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { RadioList } from '../../ui/RadioList';
 import { Section } from '../../ui/Section';
 import { JobPicker } from '../shared/JobPicker';
@@ -40,9 +40,8 @@ function AgreedEnd({ profile }: { profile: Profile }): ReactElement | null {
 
 function SettlementForm({ profile }: { profile: Profile }): ReactElement {
   const navigation = useAppNavigation();
-  const form = useForm({
+  const form = useSchemaForm(settlementSchema(profile), {
     defaultValues: settlementText(profile, useAppSelector(selectToday)),
-    resolver: valibotResolver(settlementSchema(profile)),
   });
   const reasons = reasonsFor(profile).map((value) => ({ value, label: t(`settlement.${value}`) }));
   const footer = (
@@ -53,14 +52,14 @@ function SettlementForm({ profile }: { profile: Profile }): ReactElement {
     />
   );
   return (
-    <FormProvider {...form}>
+    <FormProvider {...form.methods}>
       <TabScreen title={<JobPicker profile={profile} />} footer={footer}>
         <ScenarioList profile={profile} />
         <Section title={t('settlement.heading')} padded>
           <DateField
             name="endDate"
             label={t('settlement.endDate')}
-            onChanged={() => DATED_ANSWERS.forEach((name) => form.setValue(name, null))}
+            onChanged={() => DATED_ANSWERS.forEach((name) => form.methods.setValue(name, null))}
           />
           <ChoiceField name="reason" label={t('settlement.reason')} options={reasons} as={RadioList} />
           <AgreedEnd profile={profile} />

@@ -36,19 +36,17 @@ export function SettlementView({
           hint={t('settlement.period', { start: startDate, end: termination.endDate })}
         />
       </Section>
-      <Section title={t('settlement.owed')} hint={t('common.tapForWorking')}>
-        <LineRow line={lines.cesantiasDue} />
-        <LineRow line={lines.interest} />
-        <LineRow
-          line={lines.prima}
-          hint={termination.primaPaid && lines.prima.amount > 0 && t('settlement.alreadyPaid')}
-        />
-        <Deferred>
+      <Deferred>
+        <Section title={t('settlement.owed')} hint={t('common.tapForWorking')}>
+          <LineRow line={lines.cesantiasDue} />
+          <LineRow line={lines.interest} />
+          <LineRow
+            line={lines.prima}
+            hint={termination.primaPaid && lines.prima.amount > 0 && t('settlement.alreadyPaid')}
+          />
           <LineRow line={lines.vacation} />
           <LineRow line={lines.compensation} />
-        </Deferred>
-      </Section>
-      <Deferred>
+        </Section>
         <Section title={t('settlement.reference')}>
           <LineRow line={lines.cesantias} hint={fundHint(yearsInFund)} />
         </Section>

@@ -6,6 +6,7 @@ import { strings, t } from '../../../services/i18n';
 import type { Profile } from '../../../services/persistence/records';
 import { selectWithholding, type WithholdingView } from '../../../services/store/results';
 import { useAppSelector } from '../../store';
+import { Deferred } from '../../ui/Deferred';
 import { Band, Hero } from '../../ui/Hero';
 import { LineRow } from '../../ui/LineRow';
 import { Row } from '../../ui/Row';
@@ -36,11 +37,13 @@ export function WithholdingResult({ profile }: { profile: Profile }): ReactEleme
         />
       </Band>
       <Notices notices={notices} />
-      <Section>
-        <LineRow line={lines.averageBase} figure={figure} />
-        <LineRow line={lines.taxableBase} figure={figure} />
-        <LineRow line={lines.withholding} figure={figure} label={t('withholding.thisMonth')} isTotal />
-      </Section>
+      <Deferred>
+        <Section>
+          <LineRow line={lines.averageBase} figure={figure} />
+          <LineRow line={lines.taxableBase} figure={figure} />
+          <LineRow line={lines.withholding} figure={figure} label={t('withholding.thisMonth')} isTotal />
+        </Section>
+      </Deferred>
     </>
   );
 }

@@ -1,6 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { capitalised, formatMonth } from '../../../services/format';
 import {
   withholdingSchema,
@@ -16,6 +14,7 @@ import { FormScreen, useFormExit } from '../../navigation/FormScreen';
 import { useAppDispatch, useInitial } from '../../store';
 import { Deferred } from '../../ui/Deferred';
 import { CheckField, MoneyField } from '../../ui/form/fields';
+import { useSchemaForm } from '../../ui/form/useSchemaForm';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
 import { WithholdingResult, WithholdingSummary } from './WithholdingResult';
@@ -26,9 +25,8 @@ function WithholdingForm({ profile }: { profile: Profile }): ReactElement {
   const exit = useFormExit();
   const prefilled = useInitial((state) => selectPrefilledPayments(state, profile));
   const [last] = useInitial((state) => selectWithholdings(state, profile));
-  const form = useForm({
+  const form = useSchemaForm(withholdingSchema, {
     defaultValues: withholdingText(prefilled, last),
-    resolver: valibotResolver(withholdingSchema),
     mode: 'onChange',
   });
 
