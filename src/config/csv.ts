@@ -4,8 +4,8 @@ export const EXPORT_COLUMNS = ['date', 'type', 'hours', 'note', 'value'];
 
 export const DELIMITERS = [',', ';', '\t', '|'];
 
-/** The header must be among this many first rows that hold anything. */
-export const HEADER_WITHIN_ROWS = 50;
+/** How far into the file the header may be. */
+export const HEADER_WITHIN = { lines: 50, characters: 10_000 };
 
 /** Names for each column, the most exact first: a sheet may have both "Día" (the weekday) and "Fecha". */
 export const COLUMN_NAMES = {

@@ -12,6 +12,8 @@ export const LIMITS = {
   /** Android cannot read back an AsyncStorage value of about 2 MB or more. */
   storedBytes: 1_900_000,
   importBytes: 5_000_000,
+  /** More than the store can hold, so a longer CSV is refused without reading the rest. */
+  importRows: 25_000,
   contentBytes: 1_000_000,
   contentTimeoutMs: 10_000,
   /** The most that a yearly figure may plausibly grow in a year. The 2026 minimum wage grew by 23 %. */

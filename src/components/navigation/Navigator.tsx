@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { APP } from '../../config/app';
 import { ArticleScreen } from '../screens/info/ArticleScreen';
@@ -24,7 +25,7 @@ import { TabContent } from './TabContent';
 import { useWarmUp } from './useWarmUp';
 
 // Already so on phones. In a browser it takes hidden tabs out of the layout and the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -11,7 +11,8 @@ export type ConfirmProps = {
   title: string;
   body?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null when there is nothing to cancel. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
   /** If it fails, the sheet stays open and says why. */
   onConfirm: () => unknown;
@@ -33,7 +34,9 @@ export function ConfirmSheet(props: ConfirmProps): ReactElement {
         kind={isDestructive ? 'danger' : 'main'}
         onPress={() => task.run(onConfirm)}
       />
-      <Button label={cancelLabel ?? t('common.cancel')} kind="tonal" onPress={onClose} />
+      {cancelLabel !== null && (
+        <Button label={cancelLabel ?? t('common.cancel')} kind="tonal" onPress={onClose} />
+      )}
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import { SPACE, TYPE } from '../../config/theme';
 import { makeStyles } from './theme';
 
+const FIRST_BLOCKS = 4;
 const parser = MarkdownIt();
 /** An image would be a request to someone's server. */
 const RULES = { image: () => null };
@@ -18,8 +19,19 @@ export function Markdown({ children, onLink }: Props): ReactElement {
     // True would have the library open the link too.
     return false;
   }
+  // The first frame has only what fits a screen. The library's types lack these two props.
+  const limit = {
+    maxTopLevelChildren: useDeferredValue(Infinity, FIRST_BLOCKS),
+    topLevelMaxExceededItem: null,
+  };
   return (
-    <MarkdownDisplay markdownit={parser} rules={RULES} style={useStyles()} onLinkPress={handleLink}>
+    <MarkdownDisplay
+      {...limit}
+      markdownit={parser}
+      rules={RULES}
+      style={useStyles()}
+      onLinkPress={handleLink}
+    >
       {children}
     </MarkdownDisplay>
   );

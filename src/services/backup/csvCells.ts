@@ -61,7 +61,10 @@ const ideaOf = (word: string): string =>
 
 export function readKind(cell: string): HourType {
   const words = plainWords(cell);
-  const byId = HOUR_TYPES.find((type) => type.toLowerCase() === words.join(''));
+  const letters = words.join('');
+  const byId = HOUR_TYPES.find(
+    (type) => type.toLowerCase() === letters || KIND_NAMES[type].includes(letters),
+  );
   if (byId) return byId;
   const name = [...new Set(words.map(ideaOf))]
     .filter((idea) => idea !== 'filler')

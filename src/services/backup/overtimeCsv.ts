@@ -1,5 +1,6 @@
 import { parse, unparse } from 'papaparse';
-import { COLUMN_NAMES, DELIMITERS, EXPORT_COLUMNS, HEADER_WITHIN_ROWS } from '../../config/csv';
+import { COLUMN_NAMES, DELIMITERS, EXPORT_COLUMNS, HEADER_WITHIN } from '../../config/csv';
+import { LIMITS } from '../../config/limits';
 import type { EntryFields } from '../persistence/records';
 import { asProblem, Problem } from '../problem';
 import { plainWords } from '../text';
@@ -19,11 +20,11 @@ export function writeOvertimeCsv(rows: readonly { entry: EntryFields; value: num
 
 type Row = { cells: string[]; source: string; line: number; badQuotes: boolean };
 
-/** The rows that hold anything, up to `limit`, each with the line of the file on which it starts. */
-function rowsOf(text: string, delimiter: string, limit = Infinity): Row[] {
+/** The first `limit` rows that hold anything, each with the line of the file on which it starts. */
+function rowsOf(text: string, delimiter: string, firstLine: number, limit: number): Row[] {
   const rows: Row[] = [];
   let start = 0;
-  let line = 1;
+  let line = firstLine;
   parse<string[]>(text, {
     delimiter,
     newline: '\n',
@@ -40,7 +41,12 @@ function rowsOf(text: string, delimiter: string, limit = Infinity): Row[] {
 }
 
 type Column = keyof typeof COLUMN_NAMES;
-type Header = { row: Row; delimiter: string; names: string[] };
+type Header = {
+  row: Row;
+  delimiter: string;
+  names: string[];
+  /** Where its line starts in the text. */ offset: number;
+};
 const REQUIRED: Column[] = ['date', 'type', 'hours'];
 
 /** A unit or hint in brackets is not part of a column's name. */
@@ -49,15 +55,22 @@ const columnName = (cell: string): string => plainWords(cell.replace(/\(.*\)$/, 
 const nameFor = ({ names }: Header, column: Column): string | undefined =>
   COLUMN_NAMES[column].find((name) => names.includes(name));
 
-/** The row, under any delimiter, that names the most of the required columns. */
+/**
+ * The row, under any delimiter, that names the most of the required columns. Each line is tried on its own,
+ * as a title above the header need not be valid CSV.
+ */
 function findHeader(text: string): Header {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    rowsOf(text, delimiter, HEADER_WITHIN_ROWS).map((row) => ({
-      row,
-      delimiter,
-      names: row.cells.map(columnName),
-    })),
-  );
+  const head = text.slice(0, HEADER_WITHIN.characters);
+  const candidates: Header[] = [];
+  let offset = 0;
+  for (const [index, line] of head.split('\n', HEADER_WITHIN.lines).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [row] = line.trim() ? rowsOf(head.slice(offset), delimiter, index + 1, 1) : [];
+      if (row?.line === index + 1)
+        candidates.push({ row, delimiter, names: row.cells.map(columnName), offset });
+    }
+    offset += line.length + 1;
+  }
   const named = (header: Header): number => REQUIRED.filter((column) => nameFor(header, column)).length;
   const best = candidates.reduce<Header | undefined>(
     (a, b) => (a && named(a) >= named(b) ? a : b),
@@ -122,7 +135,13 @@ export function readOvertimeCsv(file: string): EntryFields[] {
     };
   }
 
-  return rowsOf(text, header.delimiter)
-    .filter((row) => row.line > header.row.line && !isDecoration(row))
-    .map(readRow);
+  const rows = rowsOf(
+    text.slice(header.offset),
+    header.delimiter,
+    header.row.line,
+    LIMITS.importRows + 2,
+  ).slice(1);
+  const excess = rows[LIMITS.importRows];
+  if (excess) throw new Problem('csvTooManyRows', { line: excess.line, max: LIMITS.importRows });
+  return rows.filter((row) => !isDecoration(row)).map(readRow);
 }

@@ -1,6 +1,6 @@
 import { LAW } from '../../config/law';
-import { days360, MONTH_DAYS, YEAR_DAYS, type Day } from './dates';
 import type { Service } from './benefits';
+import { days360, MONTH_DAYS, YEAR_DAYS, type Day } from './dates';
 import { line, step, type Line, type Step } from './line';
 import type { Termination } from './model';
 import { exact, round, share } from './money';

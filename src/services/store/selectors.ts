@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { Article } from '../content/schema';
 import { compareDates, monthOf, yearOf, type Day, type Month } from '../payroll/dates';
 import type { YearFigures } from '../payroll/model';
 import { sum } from '../payroll/money';
 import { createCalendar, type Parameters } from '../payroll/parameters';
 import { nearestYear, type ParameterYear } from '../payroll/parameterYear';
 import type { Entry, Profile, Scenario, Settings, UserData } from '../persistence/records';
-import type { Article } from '../content/schema';
 import { selectContent } from './content';
 import type { RootState } from './store';
 

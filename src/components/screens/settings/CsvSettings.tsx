@@ -12,39 +12,17 @@ import { Text } from '../../ui/Text';
 import { afterPaint } from '../../ui/useTask';
 import { useImportOutcome } from './useImportOutcome';
 
-type PreviewProps = {
-  preview: CsvPreview;
-  profile: Profile;
-  onImport: (profileId: string) => Promise<void>;
-  onClose: () => void;
-};
-
-function PreviewSheet({ preview, profile, onImport, onClose }: PreviewProps): ReactElement {
-  const jobs = useAppSelector(selectProfiles).map(({ id, label }) => ({ value: id, label }));
-  const [profileId, setProfileId] = useState(profile.id);
-  return (
-    <ConfirmSheet
-      title={t('settings.importCsv')}
-      body={t('settings.preview', { count: preview.rows.length, ...preview.span })}
-      confirmLabel={t('settings.import')}
-      onConfirm={() => afterPaint().then(() => onImport(profileId))}
-      onClose={onClose}
-    >
-      <Text variant="label">{t('settings.importInto')}</Text>
-      <RadioList label={t('settings.importInto')} options={jobs} value={profileId} onChange={setProfileId} />
-    </ConfirmSheet>
-  );
-}
-
 export function CsvSettings({ profile }: { profile: Profile }): ReactElement {
   const dispatch = useAppDispatch();
   const outcome = useImportOutcome();
   const [preview, setPreview] = useState<CsvPreview | null>(null);
+  const [profileId, setProfileId] = useState(profile.id);
+  const jobs = useAppSelector(selectProfiles).map(({ id, label }) => ({ value: id, label }));
 
-  async function confirm(profileId: string, rows: CsvPreview): Promise<void> {
-    const report = await dispatch(importCsv(profileId, rows));
+  async function confirm(rows: CsvPreview): Promise<void> {
+    await afterPaint();
+    outcome.report(await dispatch(importCsv(profileId, rows)));
     setPreview(null);
-    outcome.report(report);
   }
 
   return (
@@ -62,15 +40,26 @@ export function CsvSettings({ profile }: { profile: Profile }): ReactElement {
         work={() => pickCsv().then(setPreview)}
         onError={outcome.refuse}
       />
-      {preview && (
-        <PreviewSheet
-          preview={preview}
-          profile={profile}
-          onImport={(id) => confirm(id, preview)}
+      {/* One sheet turns into the other, as iOS cannot open a modal while another closes. */}
+      {preview ? (
+        <ConfirmSheet
+          title={t('settings.importCsv')}
+          body={t('settings.preview', { count: preview.rows.length, ...preview.span })}
+          confirmLabel={t('settings.import')}
+          onConfirm={() => confirm(preview)}
           onClose={() => setPreview(null)}
-        />
+        >
+          <Text variant="label">{t('settings.importInto')}</Text>
+          <RadioList
+            label={t('settings.importInto')}
+            options={jobs}
+            value={profileId}
+            onChange={setProfileId}
+          />
+        </ConfirmSheet>
+      ) : (
+        outcome.sheet
       )}
-      {outcome.sheet}
     </Section>
   );
 }

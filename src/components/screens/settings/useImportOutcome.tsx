@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ImportReport } from '../../../services/backup/merge';
 import { t } from '../../../services/i18n';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
 
 type ImportOutcome = {
   report: (counts: ImportReport) => void;
@@ -19,10 +17,13 @@ export function useImportOutcome(): ImportOutcome {
     report: (counts) => setOutcome({ title: t('settings.imported'), body: t('settings.report', counts) }),
     refuse: (body) => setOutcome({ title: t('settings.importFailed'), body }),
     sheet: outcome && (
-      <Sheet title={outcome.title} onClose={close}>
-        <Text>{outcome.body}</Text>
-        <Button label={t('common.done')} onPress={close} />
-      </Sheet>
+      <ConfirmSheet
+        {...outcome}
+        confirmLabel={t('common.done')}
+        cancelLabel={null}
+        onConfirm={close}
+        onClose={close}
+      />
     ),
   };
 }

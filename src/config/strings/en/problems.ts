@@ -21,6 +21,7 @@ export const problems = {
   csvEmpty: 'The file has no rows of hours under its header.',
   csvHeader: 'Line {{line}}: a header with the columns date, type and hours is missing.',
   csvRepeatedColumn: 'Line {{line}}: the column "{{value}}" appears twice.',
+  csvTooManyRows: 'Line {{line}}: the file has over {{max}} rows, more than the app can hold.',
   csvQuotes: 'Line {{line}}: a quotation mark is unclosed or out of place.',
   csvExtraCells:
     'Line {{line}}: there are more cells than columns. If the note holds the separator, put it in quotes.',

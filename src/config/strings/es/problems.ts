@@ -22,6 +22,7 @@ export const problems = {
   csvEmpty: 'El archivo no tiene filas de horas debajo del encabezado.',
   csvHeader: 'Línea {{line}}: falta un encabezado con las columnas fecha, tipo y horas.',
   csvRepeatedColumn: 'Línea {{line}}: la columna «{{value}}» aparece dos veces.',
+  csvTooManyRows: 'Línea {{line}}: el archivo pasa de {{max}} filas, más de lo que cabe en la app.',
   csvQuotes: 'Línea {{line}}: hay unas comillas sin cerrar o fuera de lugar.',
   csvExtraCells:
     'Línea {{line}}: hay más celdas que columnas. Si la nota lleva el separador, ponla entre comillas.',

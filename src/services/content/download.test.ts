@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createServer } from 'node:http';
+import { published } from '../../../test/support/content';
+import { STORAGE_KEYS } from '../../config/app';
+import { today } from '../clock';
+import { refreshContent, selectContent, selectContentDate } from '../store/content';
+import { createStore, loadApp } from '../store/store';
+import { BUNDLED } from './content';
+
+// The refresh, through the store, against a real HTTP server on the loopback address.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('../ads', () => ({}));
+
+const CACHED = BUNDLED.version + 5;
+const SHORT_DEADLINE_MS = 400;
+let answer;
+let store;
+const server = createServer((_request, response) => answer(response.setHeader('Connection', 'close')));
+
+const json = (value) => (response) => response.end(JSON.stringify(value));
+const refresh = (deadline) =>
+  store.dispatch(refreshContent(`http://127.0.0.1:${server.address().port}/content.json`, deadline));
+
+async function restart() {
+  store = createStore();
+  await store.dispatch(loadApp());
+}
+
+async function expectInUse(version, date) {
+  for (let launch = 0; launch < 2; launch++) {
+    expect([selectContent(store.getState()).version, selectContentDate(store.getState())]).toEqual([
+      version,
+      date,
+    ]);
+    await restart();
+  }
+}
+
+beforeAll(() => new Promise((resolve) => server.listen(0, '127.0.0.1', resolve)));
+afterEach(() => server.closeAllConnections());
+afterAll(() => new Promise((resolve) => server.close(resolve)));
+beforeEach(async () => {
+  await AsyncStorage.setItem(
+    STORAGE_KEYS.content,
+    JSON.stringify({ content: published(CACHED), fetchedAt: '2026-03-02T15:00:00.000Z' }),
+  );
+  await restart();
+});
+
+test('a newer version replaces the cache and its date', async () => {
+  answer = json(published(CACHED + 1));
+  await expect(refresh()).resolves.toBe(true);
+  await expectInUse(CACHED + 1, today());
+});
+
+test.each([CACHED, CACHED - 1])('version %i changes nothing', async (version) => {
+  answer = json(published(version));
+  await expect(refresh()).resolves.toBe(false);
+  await expectInUse(CACHED, '2026-03-02');
+});
+
+function drip(response) {
+  const timer = setInterval(() => response.write(' '), 20);
+  response.on('close', () => clearInterval(timer));
+}
+
+test.each(
+  [
+    ['status 500', (response) => response.writeHead(500).end(JSON.stringify(published(99))), 'contentServer'],
+    ['status 204', (response) => response.writeHead(204).end(), 'contentServer'],
+    ['a dropped connection', (response) => response.destroy(), 'contentOffline'],
+    ['a hang', () => undefined, 'contentTimeout', SHORT_DEADLINE_MS],
+    ['a slow drip', drip, 'contentTimeout', SHORT_DEADLINE_MS],
+    ['HTML with status 200', (response) => response.end('<html>Recarga tu saldo</html>'), 'contentInvalid'],
+    ['an empty body', (response) => response.end(), 'contentInvalid'],
+    ['absurd values', json(published(99, { minWage: 5 })), 'contentInvalid'],
+    ['over 1 MB', json({ ...published(99), padding: 'x'.repeat(1_000_000) }), 'contentTooLarge'],
+  ].map(([name, respond, code, deadline]) => ({ name, respond, code, deadline })),
+)('$name keeps the old content and date', async ({ respond, code, deadline }) => {
+  answer = respond;
+  await expect(refresh(deadline)).rejects.toMatchObject({ code });
+  await expectInUse(CACHED, '2026-03-02');
+});
+
+test('a failed write keeps the old content and date', async () => {
+  answer = json(published(99));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await expect(refresh()).rejects.toMatchObject({ code: 'writeFailed' });
+  await expectInUse(CACHED, '2026-03-02');
+});
+
+test('a damaged cache falls back on the bundled content', async () => {
+  await AsyncStorage.setItem(STORAGE_KEYS.content, '{"content":');
+  await restart();
+  expect(selectContent(store.getState())).toBe(BUNDLED);
+});

@@ -1,0 +1,125 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { App } from '../../src/components/App';
+import { STORAGE_KEYS } from '../../src/config/app';
+import { localNoon } from '../../src/services/clock';
+import { readDocument, writeDocument } from '../../src/services/persistence/document';
+import { phone } from './phone';
+
+// Drives the real app, with its store and navigator, as a user does.
+
+/** Lets promises and short timers run. Too short for hidden tabs to catch up, so a stale screen shows. */
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const storedText = () => AsyncStorage.getItem(STORAGE_KEYS.document);
+export const storedData = async () => readDocument(await storedText());
+export const failNextWrite = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+/** Starts the app on what storage holds or, if given, on this data or text. */
+export async function launch(stored) {
+  if (stored !== undefined)
+    await AsyncStorage.setItem(
+      STORAGE_KEYS.document,
+      typeof stored === 'string' ? stored : writeDocument(stored).text,
+    );
+  AsyncStorage.setItem.mockClear();
+  render(<App />);
+  await settle();
+}
+
+export async function relaunch() {
+  screen.unmount();
+  await launch();
+}
+
+export async function tap(element) {
+  fireEvent.press(element);
+  await settle();
+}
+
+/** The last match is the one on top. */
+export const press = (text) => tap(screen.getAllByText(text).at(-1));
+export const pressIcon = (label) => tap(screen.getAllByLabelText(label).at(-1));
+export const tab = (name) => tap(screen.getByRole('tab', { name: new RegExp(name) }));
+
+export async function type(values) {
+  for (const [label, text] of Object.entries(values))
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}
+
+export async function pickDate(label, day) {
+  const nativeEvent = { timestamp: localNoon(day).getTime(), utcOffset: -300 };
+  phone.openDateDialog.mockResolvedValueOnce({ action: 'dateSetAction', ...nativeEvent });
+  await pressIcon(new RegExp(`^${label}.*:`));
+  if (Platform.OS === 'android') return;
+  fireEvent(screen.getByTestId('date-picker'), 'change', { nativeEvent });
+  await press(/^(Done|Listo)$/);
+}
+
+export async function addJob(salary, startDate = '2020-01-01', more = async () => undefined) {
+  await press('Add your job');
+  await type({ Employer: 'La Espiga', 'Monthly base salary': salary });
+  await pickDate('Start date', startDate);
+  await more();
+  await press('Save');
+}
+
+export async function goToMonth(name, yearsBack) {
+  await tap(screen.getByTestId('month-picker'));
+  for (let i = 0; i < yearsBack; i++) await pressIcon('Previous year');
+  await press(name);
+}
+
+export async function logHours(hours, date, kind = 'Daytime overtime') {
+  await press('Log hours');
+  if (date) await pickDate('Date', date);
+  await press(kind);
+  await type({ Hours: hours });
+  await press('Save');
+}
+
+export async function swipe(distance) {
+  const row = screen.getAllByTestId('swipe')[0];
+  const at = (pageX) => ({ nativeEvent: { pageX, pageY: 400 } });
+  row.props.onStartShouldSetResponderCapture(at(300));
+  if (!row.props.onMoveShouldSetResponderCapture(at(300 - distance))) return;
+  await act(async () => {
+    row.props.onResponderGrant();
+    void row.props.onResponderRelease(at(300 - distance));
+  });
+  await settle(1000);
+}
+
+export async function calculateSettlement(reason, vacationDays, endDate) {
+  await tab('Settlement');
+  if (endDate) await pickDate('Last day of work', endDate);
+  await press(reason);
+  await type({ 'Vacation days already taken': vacationDays });
+  await press('Calculate settlement');
+}
+
+/** The amount on a line, or the large figure. */
+export const amountOf = (id) =>
+  within(screen.getByTestId(`line-${id}`)).getByText(/^\$[\d.]+$/).props.children;
+export const heroOf = (id) => screen.getByTestId(`hero-${id}`).props.children.replace('\u00a0', ' ');
+
+/** The text of the file last handed to the share sheet. */
+export const sharedText = () => Buffer.from(new File(phone.share.mock.lastCall[0]).bytesSync()).toString();
+
+/** Has the document picker return its copy of a file. */
+export function offerFile(content) {
+  const file = new File(Paths.cache, 'picked');
+  file.create({ overwrite: true });
+  file.write(new Uint8Array(Buffer.from(content)));
+  phone.pickDocument.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri, name: 'picked' }] });
+  return file;
+}
+
+export async function clearAll(word = 'DELETE') {
+  await press('Clear all data');
+  await type({ 'Type DELETE': word });
+  await press('Clear everything');
+}

@@ -1,0 +1,42 @@
+// Replaces only the native halves of the libraries: their JavaScript runs as it does on a phone.
+// jest-expo supplies an in-memory file system.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID as mockUuid } from 'node:crypto';
+import { NOW } from './builders';
+import { phone as mockPhone, resetPhone } from './phone';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockPhone.language }] }));
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({ randomUUID: () => mockUuid() }));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: mockPhone.share }));
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
+  getDocumentAsync: mockPhone.pickDocument,
+}));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const idle = new Proxy({}, { get: (_module, name) => (name === '__esModule' ? false : () => ({})) });
+  return {
+    ...registry,
+    getEnforcing(name) {
+      if (name === 'RNGoogleMobileAdsModule') return mockPhone.ads;
+      if (name === 'RNGoogleMobileAdsConsentModule') return mockPhone.consent;
+      if (name === 'RNCDatePicker') return { open: mockPhone.openDateDialog };
+      return /^RN(GoogleMobileAds|AppModule|C\w+Picker)/.test(name) ? idle : registry.getEnforcing(name);
+    },
+  };
+});
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  resetPhone();
+  await AsyncStorage.clear();
+  AsyncStorage.setItem.mockClear();
+});

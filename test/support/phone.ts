@@ -1,0 +1,25 @@
+/** What the native modules answer in a test, and what they were asked. `resetPhone` runs before each test. */
+export const phone = {
+  language: 'en',
+  share: jest.fn(),
+  pickDocument: jest.fn(),
+  openDateDialog: jest.fn(),
+  ads: { initialize: jest.fn() },
+  consent: {
+    requestInfoUpdate: jest.fn(),
+    loadAndShowConsentFormIfRequired: jest.fn(),
+    getConsentInfo: jest.fn(),
+    showPrivacyOptionsForm: jest.fn(),
+  },
+};
+
+export function resetPhone() {
+  phone.language = 'en';
+  const { share, pickDocument, openDateDialog, ads, consent } = phone;
+  for (const call of [share, pickDocument, openDateDialog, ads.initialize, ...Object.values(consent)])
+    call.mockReset().mockResolvedValue(undefined);
+  consent.getConsentInfo.mockResolvedValue({
+    canRequestAds: false,
+    privacyOptionsRequirementStatus: 'NOT_REQUIRED',
+  });
+}
