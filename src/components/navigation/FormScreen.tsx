@@ -1,48 +1,10 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
 import { t } from '../../services/i18n';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import type { SchemaForm } from '../ui/form/useSchemaForm';
 import { StackScreen } from './frames';
-import { useAppNavigation } from './routes';
-
-/** Asks before typed text is lost. */
-function LeaveGuard({ isDone }: { isDone: { readonly current: boolean } }): ReactElement | null {
-  const navigation = useAppNavigation();
-  const { isDirty } = useFormState();
-  const [pending, setPending] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty, ({ data }) =>
-    isDone.current ? navigation.dispatch(data.action) : setPending(data.action),
-  );
-  return (
-    pending && (
-      <ConfirmSheet
-        title={t('common.discardTitle')}
-        body={t('common.discardBody')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        isDestructive
-        onConfirm={() => navigation.dispatch(pending)}
-        onClose={() => setPending(null)}
-      />
-    )
-  );
-}
-
-export type FormExit = { isDone: { readonly current: boolean }; leave: () => void };
-
-/** `leave` closes the form's screen with no question, once its work is saved or deleted. */
-export function useFormExit(close?: () => void): FormExit {
-  const navigation = useAppNavigation();
-  const isDone = useRef(false);
-  function leave(): void {
-    isDone.current = true;
-    (close ?? navigation.goBack)();
-  }
-  return { isDone, leave };
-}
+import { LeaveGuard, type FormExit } from './LeaveGuard';
 
 type Props<Text extends FieldValues, Value> = {
   title: string;
@@ -66,7 +28,7 @@ export function FormScreen<Text extends FieldValues, Value>(props: Props<Text, V
       <StackScreen title={title} summary={summary} footer={footer}>
         {children}
       </StackScreen>
-      <LeaveGuard isDone={exit.isDone} />
+      <LeaveGuard exit={exit} />
     </FormProvider>
   );
 }

@@ -87,6 +87,7 @@ test.each([
   ['date,type,hours,note\n2026-11-05,night,8,"caja\n2026-11-06,night,8,', 'csvQuotes', 2],
   ['date,type,hours,note\r\n2026-11-05,night,8,"dos\r\nlíneas"\r\n\r\n2026-11-06,night,,', 'csvHours', 5],
   ['fecha;tipo;horas\n2026-11-05;night;8\n;night;8', 'csvDate', 3],
+  ['nota;fecha;tipo;horas\nTotal de caja;;night;8', 'csvDate', 2],
   [sheet({ date: '11/17/2026' }), 'csvMonthFirst', 2],
   [sheet({ date: '31/11/2026' }), 'csvNoSuchDay', 2],
   [sheet({ date: '5/11' }), 'csvDate', 2],

@@ -8,6 +8,7 @@ import { FORMULA_START, readDate, readHours, readKind, readNote } from './csvCel
 
 /** Without this mark Excel does not read the file as UTF-8, and garbles its accents. */
 const BYTE_ORDER_MARK = '\ufeff';
+const TOTAL = /^(?:sub)?total(?:es)?\b/i;
 const QUOTED_CELL_LENGTH = 40;
 
 export function writeOvertimeCsv(rows: readonly { entry: EntryFields; value: number }[]): string {
@@ -101,11 +102,13 @@ export function readOvertimeCsv(file: string): EntryFields[] {
     note: placeOf(header, 'note'),
   };
 
-  /** A repeated header, or a sheet's row of totals. */
-  const isDecoration = ({ cells }: Row): boolean =>
-    !/^\d/.test(cells[at.date] ?? '') &&
-    (cells[at.date] === header.row.cells[at.date] ||
-      [0, at.date, at.type].some((place) => /^(?:sub)?total(?:es)?\b/i.test(cells[place] ?? '')));
+  /** A repeated header, or a sheet's row of totals, which has neither a date nor a kind of its own. */
+  function isDecoration({ cells }: Row): boolean {
+    const [date = '', type = ''] = [cells[at.date], cells[at.type]];
+    const isTotals =
+      cells.some((cell) => TOTAL.test(cell)) && [date, type].every((cell) => !cell || TOTAL.test(cell));
+    return isTotals || date === header.row.cells[at.date];
+  }
 
   /** Whether "1,5" was typed without quotes between commas, and would be read as 1 hour and a cell "5". */
   function splitsHours({ cells, source }: Row): boolean {

@@ -5,6 +5,7 @@ import { t } from '../../../services/i18n';
 import { FIGURE_NAMES, type YearFigures } from '../../../services/payroll/model';
 import { removeTypedFigures, saveTypedFigures } from '../../../services/store/operations';
 import { selectNearestPublished, selectTypedFigures } from '../../../services/store/selectors';
+import { LeaveGuard } from '../../navigation/LeaveGuard';
 import { useAppDispatch, useAppSelector, useAttempt } from '../../store';
 import { Button } from '../../ui/Button';
 import { MoneyField } from '../../ui/form/fields';
@@ -45,6 +46,7 @@ export function OfficialFigures({ year }: { year: number }): ReactElement {
         <SubmitButton form={form} label={t('settings.saveFigures')} onSubmit={save} />
         {typed && <Button label={t('settings.removeFigures')} kind="plainDanger" onPress={remove} />}
       </Section>
+      <LeaveGuard />
     </FormProvider>
   );
 }

@@ -1,0 +1,42 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { t } from '../../services/i18n';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { useAppNavigation } from './routes';
+
+/** Asks before the text typed in the form around it is lost. */
+export function LeaveGuard({ exit }: { exit?: FormExit }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { isDirty } = useFormState();
+  const [pending, setPending] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty, ({ data }) =>
+    exit?.isDone.current ? navigation.dispatch(data.action) : setPending(data.action),
+  );
+  return (
+    pending && (
+      <ConfirmSheet
+        title={t('common.discardTitle')}
+        body={t('common.discardBody')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
+        isDestructive
+        onConfirm={() => navigation.dispatch(pending)}
+        onClose={() => setPending(null)}
+      />
+    )
+  );
+}
+
+export type FormExit = { isDone: { readonly current: boolean }; leave: () => void };
+
+/** `leave` closes the form's screen with no question, once its work is saved or deleted. */
+export function useFormExit(close?: () => void): FormExit {
+  const navigation = useAppNavigation();
+  const isDone = useRef(false);
+  function leave(): void {
+    isDone.current = true;
+    (close ?? navigation.goBack)();
+  }
+  return { isDone, leave };
+}
