@@ -16,8 +16,8 @@ type Paths<T> = {
       : `${K}.${Paths<T[K]>}`;
 }[keyof T & string];
 
-export type TextKey = Paths<Strings>;
-export type Language = 'es' | 'en';
+type TextKey = Paths<Strings>;
+type Language = 'es' | 'en';
 
 const i18n = createInstance();
 

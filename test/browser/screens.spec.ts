@@ -170,6 +170,39 @@ test('unreadable data is left alone, exported as it is, and replaced only on req
   await expect(app.byId('month-picker')).toBeVisible();
 });
 
+test('nothing is cut off with text half as large again', async ({ app }) => {
+  await app.addJob('Aseo Total', '12.000.000', '2022-01-06');
+  // A browser does not scale pixel sizes as a phone does. The tab bar limits its own growth on phones.
+  await app.page.evaluate(() => {
+    for (const { style } of document.getElementById('react-native-stylesheet').sheet.cssRules) {
+      for (const property of ['fontSize', 'lineHeight']) {
+        const size = parseFloat(style?.[property]);
+        if (size > 12) style[property] = `${size * (size < 40 ? 1.5 : 1.2)}px`;
+      }
+    }
+  });
+  await app.byId('line-gross').scrollIntoViewIfNeeded();
+  await app.review('large-pay');
+  await app.press('Calcular mi retención', false);
+  await app.field('Noviembre de 2026').scrollIntoViewIfNeeded();
+  await app.review('large-withholding');
+  await app.back();
+  await app.tab('Extras');
+  await app.press('Registrar horas');
+  await app.review('large-entry');
+  await app.back();
+  await app.tab('Liquidación');
+  await app.choose('Despido sin justa causa');
+  await app.fill({ 'Días de vacaciones ya disfrutados': '0' });
+  await app.press('Calcular liquidación');
+  await app.byId('line-compensation').scrollIntoViewIfNeeded();
+  await app.review('large-settlement');
+  await app.back();
+  await app.tab('Derechos');
+  await app.choose('Prestaciones');
+  await app.review('large-info');
+});
+
 test.describe('on an English phone', () => {
   test.use({ locale: 'en-US' });
 

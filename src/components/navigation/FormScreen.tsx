@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { t } from '../../services/i18n';
+import { Deferred } from '../ui/Deferred';
 import { SubmitButton } from '../ui/form/SubmitButton';
 import type { SchemaForm } from '../ui/form/useSchemaForm';
 import { StackScreen } from './frames';
@@ -28,7 +29,9 @@ export function FormScreen<Text extends FieldValues, Value>(props: Props<Text, V
       <StackScreen title={title} summary={summary} footer={footer}>
         {children}
       </StackScreen>
-      <LeaveGuard exit={exit} />
+      <Deferred>
+        <LeaveGuard exit={exit} />
+      </Deferred>
     </FormProvider>
   );
 }

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BannerAd, BannerAdSize } from 'react-native-google-mobile-ads';
 
-export type AdBannerProps = { unitId: string };
+type Props = { unitId: string };
 
 /** Takes no height until an ad has loaded. The request carries the unit's id and nothing of the user's. */
-export function AdBanner({ unitId }: AdBannerProps): ReactElement | null {
+export function AdBanner({ unitId }: Props): ReactElement | null {
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   if (status === 'failed') return null;
   return (

@@ -22,7 +22,7 @@ export function Chips<T>({
   columns,
 }: ChoiceProps<T> & { columns?: number }): ReactElement {
   const styles = useStyles();
-  // One column more than this would leave no room for the gaps.
+  // Just too wide for one more column; the chips then grow to fill the row.
   const width = columns ? ({ flexBasis: `${100 / (columns + 1) + 1}%` } as const) : null;
   return (
     <View role="radiogroup" aria-label={label} style={styles.chips}>

@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useReducer, type ReactElement, type ReactNode } from 'react';
 import { Row } from './Row';
 import { Section } from './Section';
 
 type Props = { title: string; hint?: string; startsOpen?: boolean; children: ReactNode };
 
 export function Collapsible({ title, hint, startsOpen = false, children }: Props): ReactElement {
-  const [isOpen, setOpen] = useState(startsOpen);
+  const [isOpen, toggle] = useReducer((was) => !was, startsOpen);
   return (
     <Section>
       <Row
@@ -15,7 +15,7 @@ export function Collapsible({ title, hint, startsOpen = false, children }: Props
         strong
         end={isOpen ? 'minus' : 'plus'}
         aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
+        onPress={toggle}
       />
       {isOpen && children}
     </Section>

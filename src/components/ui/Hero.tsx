@@ -1,35 +1,28 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useReducer, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme';
 import { formatMoney } from '../../services/format';
 import { strings } from '../../services/i18n';
 import type { Line } from '../../services/payroll/line';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { makeStyles } from './theme';
 import { Touchable } from './Touchable';
 import { Working } from './Working';
-
-/** The navy band under the header. */
-export function Band({ children, padded }: { children: ReactNode; padded?: boolean }): ReactElement {
-  const styles = useStyles();
-  return <View style={[styles.band, padded && styles.padded]}>{children}</View>;
-}
 
 type Props = {
   line: Line;
   label?: string;
-  /** When the amount is not in pesos. */ figure?: string;
+  /** When the amount is not in pesos. */
+  figure?: string;
   caption?: string;
 };
 
 /** The one large figure that a calculator leads with. It goes in a Band. */
 export function Hero({ line, label, figure, caption }: Props): ReactElement {
-  const styles = useStyles();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, toggle] = useReducer((was) => !was, false);
   return (
     <>
-      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.hero}>
+      <Touchable aria-expanded={isOpen} onPress={toggle} style={styles.hero}>
         <View style={styles.label}>
           <Text variant="label" tone="onBrandMuted">
             {label ?? strings().lines[line.id]}
@@ -57,9 +50,7 @@ export function Hero({ line, label, figure, caption }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  band: { backgroundColor: colors.brand, paddingBottom: SPACE.xs },
-  padded: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
+const styles = StyleSheet.create({
   hero: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-}));
+});

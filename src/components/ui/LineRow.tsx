@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatMoney } from '../../services/format';
 import { strings } from '../../services/i18n';
@@ -13,13 +13,14 @@ type Props = {
   /** In place of the amount. */
   figure?: string;
   hint?: string | false;
-  /** Ruled off and in bold. */ isTotal?: boolean;
+  /** Ruled off and in bold. */
+  isTotal?: boolean;
 };
 
 /** An amount that shows its working on a tap. */
 export function LineRow({ line, label, figure, hint, isTotal }: Props): ReactElement {
   const styles = useStyles();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, toggle] = useReducer((was) => !was, false);
   return (
     <>
       {isTotal && <View style={styles.rule} />}
@@ -31,7 +32,7 @@ export function LineRow({ line, label, figure, hint, isTotal }: Props): ReactEle
         strong={isTotal}
         end={isOpen ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
+        onPress={toggle}
       />
       {isOpen && <Working line={line} />}
     </>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../config/theme';
 import { capitalised, formatMonth, monthName } from '../../services/format';
 import { strings, t } from '../../services/i18n';
@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 type Props = { month: Month; onChange: (month: Month) => void };
 
 function MonthSheet({ month, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+  const hasLargeText = PixelRatio.getFontScale() > 1.1;
   const [year, setYear] = useState(yearOf(month));
   const options = monthsOf(yearSpan(year)).map((value) => ({
     value,
@@ -33,14 +34,14 @@ function MonthSheet({ month, onChange, onClose }: Props & { onClose: () => void 
         options={options}
         value={month}
         onChange={onChange}
-        columns={3}
+        columns={hasLargeText ? 2 : 3}
       />
     </Sheet>
   );
 }
 
 /** Steps through the months, or opens a year of them. It goes in a Band. */
-export function MonthPicker({ month, onChange }: Props): ReactElement {
+export const MonthPicker = memo(function MonthPicker({ month, onChange }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   function choose(next: Month): void {
     setOpen(false);
@@ -69,7 +70,7 @@ export function MonthPicker({ month, onChange }: Props): ReactElement {
       {isOpen && <MonthSheet month={month} onChange={choose} onClose={() => setOpen(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import { SIZE, SPACE } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
@@ -24,7 +24,7 @@ type Props = Pick<
 };
 
 /** One row of a section: a label with an optional icon, hint and value. */
-export function Row({
+export const Row = memo(function Row({
   label,
   hint,
   value,
@@ -37,9 +37,10 @@ export function Row({
   ...press
 }: Props): ReactElement {
   const variant = strong ? 'strong' : 'body';
+  const edge = typeof end === 'string' ? <Icon name={end} size={16} /> : end;
   const Frame = press.onPress ? Touchable : View;
   return (
-    <Frame {...press} style={styles.row}>
+    <Frame {...press} style={[styles.row, value !== undefined && styles.wrapping]}>
       {icon && <Icon name={icon} tone={iconTone ?? tone ?? 'primary'} size={22} />}
       <View style={styles.words}>
         <Text variant={variant} tone={tone}>
@@ -52,15 +53,19 @@ export function Row({
         ) : null}
         {children}
       </View>
-      {value !== undefined && (
-        <Text variant={variant} tabular>
-          {value}
-        </Text>
+      {value === undefined ? (
+        edge
+      ) : (
+        <View style={styles.amount}>
+          <Text variant={variant} tabular>
+            {value}
+          </Text>
+          {edge}
+        </View>
       )}
-      {typeof end === 'string' ? <Icon name={end} size={16} /> : end}
     </Frame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -71,5 +76,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm + 2,
   },
-  words: { flex: 1 },
+  // Under large text, an amount drops below its label before the label's words break.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', alignContent: 'center', rowGap: 0 },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

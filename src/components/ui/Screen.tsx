@@ -18,7 +18,8 @@ export type ScreenProps = {
 
 type Props = ScreenProps & {
   header: ReactNode;
-  /** A tab bar below already clears the home bar. */ aboveTabs?: boolean;
+  /** A tab bar below already clears the home bar. */
+  aboveTabs?: boolean;
 };
 
 /** Owns the safe areas, scrolling and the keyboard. */
@@ -67,7 +68,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: SIZE.touch + SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
-  content: { flexGrow: 1, paddingBottom: SPACE.xl },
+  content: { flexGrow: 1, paddingBottom: SPACE.sm },
   body: { flex: 1 },
   dock: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },

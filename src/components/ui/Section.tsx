@@ -7,7 +7,8 @@ import { makeStyles } from './theme';
 type Props = {
   title?: string;
   hint?: string;
-  /** Spaces its children as form fields. */ padded?: boolean;
+  /** Spaces its children as form fields. */
+  padded?: boolean;
   children: ReactNode;
 };
 

@@ -16,7 +16,11 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 import { Touchable } from './Touchable';
 
-type Options = { action?: { label: string; onPress: () => void }; /** Stays longer. */ isError?: boolean };
+type Options = {
+  action?: { label: string; onPress: () => void };
+  /** Stays longer. */
+  isError?: boolean;
+};
 type Message = Options & { text: string };
 type ShowToast = (text: string, options?: Options) => void;
 

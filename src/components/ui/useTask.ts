@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { describeError } from '../../services/i18n';
 
-export type Task = {
+type Task = {
   isBusy: boolean;
   /** Why the last run failed. */
   error: string | null;

@@ -2,7 +2,7 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export type OutgoingFile = { name: string; text: string; mimeType: string; uti: string };
+type OutgoingFile = { name: string; text: string; mimeType: string; uti: string };
 
 const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
 

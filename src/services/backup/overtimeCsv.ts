@@ -46,7 +46,8 @@ type Header = {
   row: Row;
   delimiter: string;
   names: string[];
-  /** Where its line starts in the text. */ offset: number;
+  /** Where its line starts in the text. */
+  offset: number;
 };
 const REQUIRED: Column[] = ['date', 'type', 'hours'];
 

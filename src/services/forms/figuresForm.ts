@@ -5,7 +5,7 @@ import type { FigureName, YearFigures } from '../payroll/model';
 import { plausibleRange } from '../payroll/parameterYear';
 import { checked, field, pesos, required } from './fields';
 
-export type FiguresText = Record<FigureName, string>;
+type FiguresText = Record<FigureName, string>;
 
 const eachFigure = <T>(make: (name: FigureName) => T): Record<FigureName, T> => ({
   minWage: make('minWage'),

@@ -1,12 +1,11 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { formatPesosField } from '../format';
 import type { Deductions } from '../payroll/model';
 import type { Payments } from '../payroll/withholding';
 import type { WithholdingCalc } from '../persistence/records';
-import { field, optional, pesos, readForm } from './fields';
+import { field, optional, pesos } from './fields';
 
-export type WithholdingText = {
+type WithholdingText = {
   months: { month: string; taxable: string }[];
   otherPayments: string;
   dependents: boolean;
@@ -43,9 +42,3 @@ export const withholdingSchema: v.GenericSchema<WithholdingText, WithholdingInpu
   housingInterest: amount,
   voluntaryPension: amount,
 });
-
-/** What is typed so far, if all of it is good. Equal text gives the same object, and so one calculation. */
-export const readWithholding = lruMemoize(
-  (typed: unknown) => readForm(withholdingSchema, typed),
-  (a, b) => JSON.stringify(a) === JSON.stringify(b),
-);

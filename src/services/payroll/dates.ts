@@ -19,7 +19,7 @@ export const yearOf = (date: Day | Month): number => Number(date.slice(0, 4));
 export const monthNumberOf = (date: Day | Month): number => Number(date.slice(5, 7));
 export const dayNumberOf = (day: Day): number => Number(day.slice(8, 10));
 export const monthOf = (day: Day): Month => day.slice(0, 7);
-export const toMonth = (year: number, month: number): Month => `${year}-${pad(month)}`;
+const toMonth = (year: number, month: number): Month => `${year}-${pad(month)}`;
 export const toDay = (year: number, month: number, day: number): Day => `${toMonth(year, month)}-${pad(day)}`;
 
 export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);

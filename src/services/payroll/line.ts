@@ -2,7 +2,7 @@ import type { lines, working } from '../../config/strings/es/working';
 import { sum } from './money';
 
 export type LineId = keyof typeof lines;
-export type FormulaId = keyof typeof working;
+type FormulaId = keyof typeof working;
 
 /** One sentence of working: the formula that applied and the very operands it used. */
 export type Step = { formula: FormulaId; values: Record<string, number | string> };

@@ -21,7 +21,7 @@ export const isHours = (hours: number): boolean =>
   hours >= LIMITS.hours.min && hours <= LIMITS.hours.max && hours % LIMITS.hours.step === 0;
 
 export const DaySchema = v.custom<string>((text) => typeof text === 'string' && isDay(text));
-export const HoursSchema = v.custom<number>((hours) => typeof hours === 'number' && isHours(hours));
+const HoursSchema = v.custom<number>((hours) => typeof hours === 'number' && isHours(hours));
 export const YearSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(LIMITS.lastYear));
 export const PesosSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const PercentageSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(100));

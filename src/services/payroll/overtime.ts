@@ -7,7 +7,7 @@ import { track, type Calendar, type Parameters, type Provenance } from './parame
 import { isInJob, salaryOn } from './salary';
 import { entriesIn } from './timesheet';
 
-export type Flag = 'overDaily' | 'overWeekly' | 'outsideJob';
+type Flag = 'overDaily' | 'overWeekly' | 'outsideJob';
 export type OvertimeRow<T extends Work> = { entry: T; value: number; flags: Flag[] };
 
 const isCapped = (type: HourType): boolean => type.endsWith('OT');
@@ -91,7 +91,7 @@ function flagger(job: Job, nearby: readonly Work[]): (entry: Work) => Flag[] {
   };
 }
 
-export type OvertimeMonth<T extends Work> = { rows: OvertimeRow<T>[]; total: Line; figures: Provenance[] };
+type OvertimeMonth<T extends Work> = { rows: OvertimeRow<T>[]; total: Line; figures: Provenance[] };
 
 /** A month's entries, latest day first, valued and flagged. */
 export function overtimeMonth<T extends Work>(

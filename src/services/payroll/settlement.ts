@@ -1,7 +1,7 @@
 import { LAW } from '../../config/law';
 import { averagesAt, primaLine, sliceOf, type Service, type Slice } from './benefits';
 import { compensationLine } from './compensation';
-import { days360, MONTH_DAYS, YEAR_DAYS, yearOf, yearsOf } from './dates';
+import { days360, MONTH_DAYS, YEAR_DAYS, yearOf, yearsOf, type Day } from './dates';
 import { line, step, totalLine, type Line, type Step } from './line';
 import type { Termination } from './model';
 import { exact, round, share, sum, twoDecimals } from './money';
@@ -11,24 +11,17 @@ import { unlessIntegral } from './provisions';
 import { salaryOn } from './salary';
 import { assumptionsAt, type Assumptions } from './termination';
 
-export const SETTLEMENT_LINES = [
-  'cesantias',
-  'cesantiasDue',
-  'interest',
-  'prima',
-  'vacation',
-  'compensation',
-  'total',
-] as const;
-
 export type Settlement = {
   /** The answers used, with every assumption filled in. */
   termination: Termination;
-  startDate: string;
+  startDate: Day;
   days: number;
   /** The first and last years whose cesantías are in the worker's fund. */
   yearsInFund: { first: number; last: number } | null;
-  lines: Record<(typeof SETTLEMENT_LINES)[number], Line>;
+  lines: Record<
+    'cesantias' | 'cesantiasDue' | 'interest' | 'prima' | 'vacation' | 'compensation' | 'total',
+    Line
+  >;
   figures: Provenance[];
 };
 

@@ -13,7 +13,7 @@ export const CONDITIONS = [
   'registered',
   'training',
 ] as const;
-export type Condition = (typeof CONDITIONS)[number];
+type Condition = (typeof CONDITIONS)[number];
 
 /** What the user ticked. `lowSalary` decides only the cash payments. */
 export type Checklist = Partial<Record<Condition | 'lowSalary', boolean>>;

@@ -6,7 +6,7 @@ import { monthOf, type Day } from '../payroll/dates';
 import type { Deductions, Job, YearFigures } from '../payroll/model';
 import { raisedTo } from '../payroll/salary';
 import type { Settlement } from '../payroll/settlement';
-import { procedure2, type Payments } from '../payroll/withholding';
+import type { Payments } from '../payroll/withholding';
 import {
   EntrySchema,
   NO_DATA,
@@ -19,7 +19,7 @@ import {
 } from '../persistence/records';
 import { entries } from './entries';
 import { profiles } from './profiles';
-import { selectEmployment } from './results';
+import { selectWithholding } from './results';
 import { scenarios } from './scenarios';
 import { selectToday } from './selectors';
 import { session } from './session';
@@ -77,7 +77,7 @@ export const saveWithholding =
   (profile: Profile, input: Payments & Deductions, prefilled: Payments): Thunk<number> =>
   async (dispatch, getState) => {
     const day = selectToday(getState());
-    const { pct } = procedure2(selectEmployment(getState(), profile), day, input);
+    const { pct } = selectWithholding(getState(), profile, input);
     const calculation = v.parse(WithholdingCalcSchema, {
       ...newRecord(),
       profileId: profile.id,

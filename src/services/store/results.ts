@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { MONTH_DAYS, type Day, type Month } from '../payroll/dates';
 import { NO_DEDUCTIONS, type Deductions, type Timesheet, type Work } from '../payroll/model';
 import { figureNotices, percentageNotices, salaryNotices } from '../payroll/notices';
@@ -23,7 +23,7 @@ const argument =
   (_state: RootState, _profile: Profile, value: T): T =>
     value;
 
-export const selectEmployment = createSelector(
+const selectEmployment = createSelector(
   [
     (_state: RootState, profile: Profile) => profile,
     (state: RootState, profile: Profile) => state.userData.data.entries[profile.id] ?? NO_ENTRIES,
@@ -92,10 +92,19 @@ export type EntryValue = ReturnType<typeof selectEntryValue>;
 
 export const selectPrefilledPayments = createSelector([selectEmployment, selectToday], prefilledPayments);
 
+/** Equal input is the same object, so the screen's two views of the result and its save share one calculation. */
+const sameInput = lruMemoize(
+  (input: Payments & Deductions) => input,
+  (a, b) => JSON.stringify(a) === JSON.stringify(b),
+);
+
 export const selectWithholding = createSelector(
-  [selectEmployment, selectToday, argument<(Payments & Deductions) | null>()],
+  [
+    selectEmployment,
+    selectToday,
+    (_state: RootState, _profile: Profile, input: Payments & Deductions) => sameInput(input),
+  ],
   (employment, today, input) => {
-    if (!input) return null;
     const result = procedure2(employment, today, input);
     return { ...result, notices: figureNotices(result.figures) };
   },

@@ -6,7 +6,7 @@ import { selectArticle } from '../../../services/store/selectors';
 import { StackScreen } from '../../navigation/frames';
 import type { RouteProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store';
-import { Band } from '../../ui/Hero';
+import { Band } from '../../ui/Band';
 import { Markdown } from '../../ui/Markdown';
 import { Footnote, Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';

@@ -26,7 +26,7 @@ export function InfoScreen(): ReactElement {
     <TabScreen title={t('info.title')} banner={<ListBanner />}>
       <ParametersCard />
       <Section padded>
-        <Chips label={t('info.topics')} options={options} value={topic} onChange={setChosen} columns={3} />
+        <Chips label={t('info.topics')} options={options} value={topic} onChange={setChosen} />
       </Section>
       <ArticleList
         articles={articles.filter((article) => topic === ALL || article.topic === topic)}

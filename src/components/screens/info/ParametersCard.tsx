@@ -7,7 +7,7 @@ import { FIGURE_NAMES } from '../../../services/payroll/model';
 import { figureNotices } from '../../../services/payroll/notices';
 import { selectParametersToday, selectYearSource } from '../../../services/store/selectors';
 import { useAppSelector } from '../../store';
-import { Band } from '../../ui/Hero';
+import { Band } from '../../ui/Band';
 import { Text } from '../../ui/Text';
 import { Notices } from '../shared/Notices';
 

@@ -3,8 +3,8 @@ import { APP } from '../../../config/app';
 import { t } from '../../../services/i18n';
 import { TabScreen } from '../../navigation/frames';
 import { useAppNavigation } from '../../navigation/routes';
+import { Band } from '../../ui/Band';
 import { Button } from '../../ui/Button';
-import { Band } from '../../ui/Hero';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -20,7 +20,7 @@ export function Welcome(): ReactElement {
   );
   return (
     <TabScreen title={APP.name} footer={footer}>
-      <Band padded>
+      <Band padded fills>
         <Text variant="figure" tone="onBrand" role="heading" aria-level={2}>
           {t('job.welcome')}
         </Text>

@@ -10,7 +10,8 @@ import { useToast } from '../../ui/Toast';
 
 type Props = {
   notices: readonly Notice[];
-  /** For a saved result, which no action can change. */ readOnly?: boolean;
+  /** For a saved result, which no action can change. */
+  readOnly?: boolean;
 };
 
 /** A result's notices, each leading to what resolves it. */

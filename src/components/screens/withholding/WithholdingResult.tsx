@@ -1,22 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { formatMoney, formatPercentage } from '../../../services/format';
-import { readWithholding } from '../../../services/forms/withholdingForm';
+import { readForm } from '../../../services/forms/fields';
+import { withholdingSchema } from '../../../services/forms/withholdingForm';
 import { strings, t } from '../../../services/i18n';
 import type { Profile } from '../../../services/persistence/records';
 import { selectWithholding, type WithholdingView } from '../../../services/store/results';
 import { useAppSelector } from '../../store';
+import { Band } from '../../ui/Band';
 import { Deferred } from '../../ui/Deferred';
-import { Band, Hero } from '../../ui/Hero';
+import { Hero } from '../../ui/Hero';
 import { LineRow } from '../../ui/LineRow';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Notices } from '../shared/Notices';
 
 /** The result for what is typed now; null while a field is wrong. */
-function useLiveResult(profile: Profile): WithholdingView {
-  const input = readWithholding(useWatch());
-  return useAppSelector((state) => selectWithholding(state, profile, input));
+function useLiveResult(profile: Profile): WithholdingView | null {
+  const typed = useWatch();
+  const input = useMemo(() => readForm(withholdingSchema, typed), [typed]);
+  return useAppSelector((state) => input && selectWithholding(state, profile, input));
 }
 
 /** While a field is wrong, dashes stand in for the figures, so that the fields below do not jump. */

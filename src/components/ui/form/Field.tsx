@@ -7,7 +7,8 @@ import { Text } from '../Text';
 export type FieldProps = {
   label: string;
   hint?: string | false;
-  /** The label beside the control, as in a table. */ inline?: boolean;
+  /** The label beside the control, as in a table. */
+  inline?: boolean;
 };
 
 /** A control with its label above and its error or hint below. */

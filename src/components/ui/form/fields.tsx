@@ -13,7 +13,11 @@ import { Input } from './Input';
 
 // Controls bound by name to the react-hook-form FormProvider around them.
 
-type Bound<T> = FieldProps & { name: string; /** Shown while the form's value is null. */ assumed?: T };
+type Bound<T> = FieldProps & {
+  name: string;
+  /** Shown while the form's value is null. */
+  assumed?: T;
+};
 
 type TextProps = Bound<string> &
   Pick<TextInputProps, 'inputMode' | 'placeholder' | 'style'> & {
