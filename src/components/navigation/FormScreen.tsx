@@ -26,7 +26,7 @@ export function FormScreen<Text extends FieldValues, Value>(props: Props<Text, V
   );
   return (
     <FormProvider {...form.methods}>
-      <StackScreen title={title} summary={summary} footer={footer}>
+      <StackScreen title={title} summary={<Deferred>{summary}</Deferred>} footer={footer}>
         {children}
       </StackScreen>
       <Deferred>

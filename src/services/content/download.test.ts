@@ -15,14 +15,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('../ads', () => ({}));
 
 const CACHED = BUNDLED.version + 5;
-const SHORT_DEADLINE_MS = 400;
 let answer;
 let store;
 const server = createServer((_request, response) => answer(response.setHeader('Connection', 'close')));
 
 const json = (value) => (response) => response.end(JSON.stringify(value));
-const refresh = (deadline) =>
-  store.dispatch(refreshContent(`http://127.0.0.1:${server.address().port}/content.json`, deadline));
+const refresh = () =>
+  store.dispatch(refreshContent(`http://127.0.0.1:${server.address().port}/content.json`));
 
 async function restart() {
   store = createStore();
@@ -67,21 +66,20 @@ function drip(response) {
   response.on('close', () => clearInterval(timer));
 }
 
-test.each(
-  [
-    ['status 500', (response) => response.writeHead(500).end(JSON.stringify(published(99))), 'contentServer'],
-    ['status 204', (response) => response.writeHead(204).end(), 'contentServer'],
-    ['a dropped connection', (response) => response.destroy(), 'contentOffline'],
-    ['a hang', () => undefined, 'contentTimeout', SHORT_DEADLINE_MS],
-    ['a slow drip', drip, 'contentTimeout', SHORT_DEADLINE_MS],
-    ['HTML with status 200', (response) => response.end('<html>Recarga tu saldo</html>'), 'contentInvalid'],
-    ['an empty body', (response) => response.end(), 'contentInvalid'],
-    ['absurd values', json(published(99, { minWage: 5 })), 'contentInvalid'],
-    ['over 1 MB', json({ ...published(99), padding: 'x'.repeat(1_000_000) }), 'contentTooLarge'],
-  ].map(([name, respond, code, deadline]) => ({ name, respond, code, deadline })),
-)('$name keeps the old content and date', async ({ respond, code, deadline }) => {
+// The hang and the drip each wait out the real deadline.
+test.each([
+  ['status 500', (response) => response.writeHead(500).end(JSON.stringify(published(99))), 'contentServer'],
+  ['status 204', (response) => response.writeHead(204).end(), 'contentServer'],
+  ['a dropped connection', (response) => response.destroy(), 'contentOffline'],
+  ['a hang', () => undefined, 'contentTimeout'],
+  ['a slow drip', drip, 'contentTimeout'],
+  ['HTML with status 200', (response) => response.end('<html>Recarga tu saldo</html>'), 'contentInvalid'],
+  ['an empty body', (response) => response.end(), 'contentInvalid'],
+  ['absurd values', json(published(99, { minWage: 5 })), 'contentInvalid'],
+  ['over 1 MB', json({ ...published(99), padding: 'x'.repeat(1_000_000) }), 'contentTooLarge'],
+])('%s keeps the old content and date', async (_name, respond, code) => {
   answer = respond;
-  await expect(refresh(deadline)).rejects.toMatchObject({ code });
+  await expect(refresh()).rejects.toMatchObject({ code });
   await expectInUse(CACHED, '2026-03-02');
 });
 

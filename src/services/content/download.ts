@@ -5,7 +5,7 @@ import { sized } from '../text';
 import { checkContent } from './content';
 import type { Content } from './schema';
 
-async function downloadText(url: string, timeoutMs: number): Promise<string> {
+async function downloadText(url: string): Promise<string> {
   const request = new AbortController();
   let stopped: Problem | undefined;
   const stop = (problem: Problem): void => {
@@ -13,7 +13,7 @@ async function downloadText(url: string, timeoutMs: number): Promise<string> {
     request.abort();
   };
   // The `timeout` of axios is an idle timer on iOS, which a slowly dripping body outlasts.
-  const deadline = setTimeout(() => stop(new Problem('contentTimeout')), timeoutMs);
+  const deadline = setTimeout(() => stop(new Problem('contentTimeout')), LIMITS.contentTimeoutMs);
   try {
     const { data } = await axios.get<string>(url, {
       signal: request.signal,
@@ -32,11 +32,8 @@ async function downloadText(url: string, timeoutMs: number): Promise<string> {
 }
 
 /** Fetches and checks the published content.json. Throws a Problem on any failure. */
-export async function downloadContent(
-  url: string,
-  timeoutMs: number = LIMITS.contentTimeoutMs,
-): Promise<Content> {
-  const text = await downloadText(url, timeoutMs);
+export async function downloadContent(url: string): Promise<Content> {
+  const text = await downloadText(url);
   if (sized(text).bytes > LIMITS.contentBytes) throw new Problem('contentTooLarge');
   try {
     return checkContent(JSON.parse(text));

@@ -44,10 +44,10 @@ export const loadCachedContent = (): Thunk => async (dispatch) => {
 
 /** Resolves to whether there was a newer version. A failure rejects and keeps the old content and date. */
 export const refreshContent =
-  (url = CONTENT_URL, timeoutMs?: number): Thunk<boolean> =>
+  (url = CONTENT_URL): Thunk<boolean> =>
   async (dispatch, getState) => {
     if (!url) throw new Problem('contentNoAddress');
-    const published = await downloadContent(url, timeoutMs);
+    const published = await downloadContent(url);
     if (published.version <= selectContent(getState()).version) return false;
     const cache = { content: published, fetchedAt: timestamp() };
     await writeStored('content', sized(JSON.stringify(cache)));

@@ -1,5 +1,5 @@
 import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
-import { monthOf } from '../payroll/dates';
+import { monthOf, type Day } from '../payroll/dates';
 import { toTimesheet } from '../payroll/timesheet';
 import { NO_DATA, type Entry, type UserData } from '../persistence/records';
 import { profiles } from './profiles';
@@ -30,8 +30,8 @@ export const entries = createSlice({
       add(state, payload.profileId, payload.entries);
     },
     /** Adds the entry, or replaces the one that has its id and was dated `wasOn`. */
-    saved(state, { payload }: PayloadAction<{ profileId: string; entry: Entry; wasOn: string }>) {
-      remove(state, payload.profileId, { ...payload.entry, date: payload.wasOn });
+    saved(state, { payload }: PayloadAction<{ profileId: string; entry: Entry; wasOn: Day | undefined }>) {
+      if (payload.wasOn) remove(state, payload.profileId, { ...payload.entry, date: payload.wasOn });
       add(state, payload.profileId, [payload.entry]);
     },
     removed(state, { payload }: PayloadAction<{ profileId: string; entry: Entry }>) {

@@ -55,7 +55,7 @@ export const saveEntry =
   (profileId: string, fields: EntryFields, existing?: Entry): Thunk =>
   async (dispatch) => {
     const entry = v.parse(EntrySchema, { ...(existing ?? newRecord()), ...fields });
-    await dispatch(commit(entries.actions.saved({ profileId, entry, wasOn: (existing ?? entry).date })));
+    await dispatch(commit(entries.actions.saved({ profileId, entry, wasOn: existing?.date })));
     const month = monthOf(entry.date);
     dispatch(session.actions.overtimeMonthChosen(month === monthOf(today()) ? null : month));
   };
