@@ -8,8 +8,14 @@ import { Problem } from '../problem';
 import { plainWords } from '../text';
 import { parseDecimal } from '../typing';
 
-/** A spreadsheet runs a cell that starts like this as a formula, unless an apostrophe comes first. */
-export const FORMULA_START = /^['\s]*[=+\-@]/;
+// A spreadsheet runs a cell that starts with = + - or @ as a formula, unless an apostrophe comes first.
+// One that splits on another separator than ours also starts a cell in the middle of a note.
+const CELL_START = '(^|[;\\t\\r\\n])';
+const FORMULA = `(?=['"\\s]*[=+\\-@])`;
+const UNGUARDED = new RegExp(`${CELL_START}${FORMULA}`, 'g');
+const GUARDED = new RegExp(`${CELL_START}'${FORMULA}`, 'g');
+
+export const writeNote = (note: string | null): string => note?.replace(UNGUARDED, "$1'") ?? '';
 
 const namesOf = (list: 'months' | 'weekdays'): string[][] =>
   spanish[list].map((name, index) => plainWords(`${name} ${english[list][index]}`));
@@ -84,7 +90,7 @@ export function readHours(cell: string): number {
 }
 
 export function readNote(cell: string): string | null {
-  const note = cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+  const note = cell.replace(GUARDED, '$1');
   if (note.length > LIMITS.noteLength) throw new Problem('csvNote', { max: LIMITS.noteLength });
   return note || null;
 }

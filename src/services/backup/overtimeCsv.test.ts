@@ -70,6 +70,7 @@ test.each([
     'padding and an empty first column',
     ' ; Fecha ; Tipo de hora ; Horas (h) ;;\n; 2026-11-05 ; night ; 1,5 ;;',
   ],
+  ['each line saved as one cell', 'date,type,hours,note,value\r\n"2026-11-05,night,1.5,"""",5250"\r\n'],
   ['a weekday column', 'Día;Fecha;Tipo;Horas\njueves;2026-11-05;night;1,5'],
   ['a repeated header and totals', 'fecha;tipo;horas\nfecha;tipo;horas\n2026-11-05;night;1,5\nTOTAL;;1,5'],
 ])('a file with %s reads as a clean one', (_name, text) => {
@@ -79,6 +80,7 @@ test.each([
 test.each([
   ['', 'csvHeader', 1],
   ['2026-11-05,night,8', 'csvHeader', 1],
+  ['2026-11-05,night,8\ndate,type,hours\n2026-11-06,night,8', 'csvHeader', 1],
   ['Noviembre\nfecha;horas\n2026-11-05;8', 'csvHeader', 2],
   ['date,type,hours,hours\n2026-11-05,night,8,2', 'csvRepeatedColumn', 1],
   ['date,type,hours,note\n2026-11-05,night,1,5', 'csvSplitHours', 2],
@@ -111,11 +113,8 @@ test('an export reads back whole, and no cell of it starts a formula', () => {
     fc.property(anyEntries, (entries) => {
       const text = write(entries);
       expect(text.startsWith('\ufeffdate,type,hours,note,value\r\n')).toBe(true);
-      expect(
-        parse(text, { delimiter: ',' })
-          .data.flat()
-          .filter((cell) => /^\s*[=+\-@]/.test(cell)),
-      ).toEqual([]);
+      const cells = [',', ';', '\t'].flatMap((delimiter) => parse(text, { delimiter }).data.flat());
+      expect([...cells, ...text.split(/[;\t\n]/)].filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
       expect(readOvertimeCsv(text)).toEqual(
         entries.map(({ date, type, hours, note }) => ({ date, type, hours, note })),
       );

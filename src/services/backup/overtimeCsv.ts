@@ -4,7 +4,7 @@ import { LIMITS } from '../../config/limits';
 import type { EntryFields } from '../persistence/records';
 import { asProblem, Problem } from '../problem';
 import { plainWords } from '../text';
-import { FORMULA_START, readDate, readHours, readKind, readNote } from './csvCells';
+import { readDate, readHours, readKind, readNote, writeNote } from './csvCells';
 
 /** Without this mark Excel does not read the file as UTF-8, and garbles its accents. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -12,10 +12,16 @@ const TOTAL = /^(?:sub)?total(?:es)?\b/i;
 const QUOTED_CELL_LENGTH = 40;
 
 export function writeOvertimeCsv(rows: readonly { entry: EntryFields; value: number }[]): string {
-  const data = rows.map(({ entry, value }) => [entry.date, entry.type, entry.hours, entry.note ?? '', value]);
-  // Notes are always quoted, as a spreadsheet that splits on semicolons could start a cell in mid-note.
+  const data = rows.map(({ entry, value }) => [
+    entry.date,
+    entry.type,
+    entry.hours,
+    writeNote(entry.note),
+    value,
+  ]);
+  // Quoted, a note of "5" cannot be taken for the decimals of the hours.
   const quotes = EXPORT_COLUMNS.map((column) => column === 'note');
-  const body = unparse(data, { escapeFormulae: FORMULA_START, quotes });
+  const body = unparse(data, { quotes });
   return `${BYTE_ORDER_MARK}${EXPORT_COLUMNS.join(',')}\r\n${body}`;
 }
 
@@ -139,13 +145,26 @@ export function readOvertimeCsv(file: string): EntryFields[] {
     };
   }
 
-  const rows = rowsOf(
-    text.slice(header.offset),
-    header.delimiter,
-    header.row.line,
-    LIMITS.importRows + 2,
-  ).slice(1);
+  /** Excel set to semicolons opens a comma file in one column, and saves each line as one quoted cell. */
+  function unwrapped(row: Row): Row {
+    const [only = '', ...others] = row.cells;
+    if (row.badQuotes || others.some(Boolean)) return row;
+    const [inner, another] = rowsOf(only, header.delimiter, row.line, 2);
+    return inner && !another ? inner : row;
+  }
+
+  const { delimiter, offset } = header;
+  // A sort that took the header along leaves entries above it, which must not pass for a title.
+  const stray = rowsOf(text.slice(0, offset), delimiter, 1, HEADER_WITHIN.lines).find(
+    ({ cells }) => /^\d/.test(cells[at.date] ?? '') && /^\d/.test(cells[at.hours] ?? ''),
+  );
+  if (stray) throw new Problem('csvHeader', { line: stray.line });
+
+  const rows = rowsOf(text.slice(offset), delimiter, header.row.line, LIMITS.importRows + 2).slice(1);
   const excess = rows[LIMITS.importRows];
   if (excess) throw new Problem('csvTooManyRows', { line: excess.line, max: LIMITS.importRows });
-  return rows.filter((row) => !isDecoration(row)).map(readRow);
+  return rows
+    .map(unwrapped)
+    .filter((row) => !isDecoration(row))
+    .map(readRow);
 }
