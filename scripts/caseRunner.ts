@@ -2,12 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import * as v from 'valibot';
 import { readOvertimeCsv } from '../src/services/backup/overtimeCsv';
 import { BUNDLED } from '../src/services/content/content';
-import { days360, isDay } from '../src/services/payroll/dates';
+import { days360 } from '../src/services/payroll/dates';
 import type { Line } from '../src/services/payroll/line';
 import {
   DaySchema,
   DeductionsSchema,
   JobSchema,
+  MonthSchema,
   NO_DEDUCTIONS,
   PesosSchema,
   TerminationSchema,
@@ -84,11 +85,7 @@ const KINDS: Record<Case['kind'], (example: Case) => Figures> = {
   },
 
   pay(example) {
-    const month = v.pipe(
-      v.string(),
-      v.check((text) => isDay(`${text}-01`)),
-    );
-    const input = v.parse(v.strictObject({ month, ...deductions }), example.input);
+    const input = v.parse(v.strictObject({ month: MonthSchema, ...deductions }), example.input);
     const pay = payForMonth(employmentOf(example), input.month, { ...NO_DEDUCTIONS, ...input });
     return pay ? { days: pay.days, ...amounts(pay.lines) } : { days: 0 };
   },

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { en } from '../config/strings/en';
 import { es, type Strings } from '../config/strings/es';
-import { formatDate, formatDecimal, formatMoney, formatMonth, formatPercentage } from './format';
+import { formatDate, formatDecimal, formatMoney, formatPercentage } from './format';
 import type { Step } from './payroll/line';
 import { asProblem } from './problem';
 
@@ -39,7 +39,6 @@ const FORMATS: Record<string, (value: string) => string> = {
   pct: (value) => formatPercentage(Number(value), current.locale),
   days: (value) => t('common.days', { count: Number(value) }),
   date: (value) => formatDate(value, current.locale),
-  month: (value) => formatMonth(value, current.locale),
   line: (value) => i18n.t(`lines.${value}`),
   kind: (value) => i18n.t(`hourTypes.${value}`),
 };

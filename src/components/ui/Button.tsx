@@ -19,16 +19,14 @@ type Props = {
   onPress: () => void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
-  disabled?: boolean;
 };
 
-export function Button({ label, onPress, kind = 'main', icon, disabled }: Props): ReactElement {
+export function Button({ label, onPress, kind = 'main', icon }: Props): ReactElement {
   const colors = useColors();
   const look = KINDS[kind];
   return (
     <Touchable
       onPress={onPress}
-      disabled={disabled}
       style={[styles.button, 'fill' in look && { backgroundColor: colors[look.fill] }]}
     >
       {icon && <Icon name={icon} tone={look.tone} />}

@@ -3,7 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../config/theme';
 import { capitalised, formatMonth, monthName } from '../../services/format';
 import { strings, t } from '../../services/i18n';
-import { addMonths, isDay, monthsOf, yearOf, yearSpan, type Month } from '../../services/payroll/dates';
+import { addMonths, isMonth, monthsOf, yearOf, yearSpan, type Month } from '../../services/payroll/dates';
 import { Chips } from './Chips';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -45,7 +45,7 @@ export const MonthPicker = memo(function MonthPicker({ month, onChange }: Props)
   const [isOpen, setOpen] = useState(false);
   function choose(next: Month): void {
     setOpen(false);
-    if (isDay(`${next}-01`)) onChange(next);
+    if (isMonth(next)) onChange(next);
   }
   return (
     <View style={styles.bar}>

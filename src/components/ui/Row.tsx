@@ -5,10 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
 
-type Props = Pick<
-  PressableProps,
-  'onPress' | 'disabled' | 'role' | 'aria-checked' | 'aria-expanded' | 'testID'
-> & {
+type Props = Pick<PressableProps, 'onPress' | 'role' | 'aria-checked' | 'aria-expanded' | 'testID'> & {
   label: string;
   hint?: string | false | null;
   /** Right-aligned, in tabular digits. */

@@ -39,6 +39,8 @@ export function isDay(text: string): boolean {
   return year >= LIMITS.firstYear && year <= LIMITS.lastYear && (day <= 28 || day <= lengthOfMonth(text));
 }
 
+export const isMonth = (text: string): boolean => isDay(`${text}-01`);
+
 export const monthSpan = (month: Month): Span => ({
   from: `${month}-01`,
   to: `${month}-${lengthOfMonth(month)}`,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../../config/limits';
-import { isDay, type Month } from './dates';
+import { isDay, isMonth, type Month } from './dates';
 
 export const CONTRACT_TYPES = ['indefinite', 'fixed', 'work_or_labour'] as const;
 export const RISK_CLASSES = [1, 2, 3, 4, 5] as const;
@@ -21,6 +21,7 @@ export const isHours = (hours: number): boolean =>
   hours >= LIMITS.hours.min && hours <= LIMITS.hours.max && hours % LIMITS.hours.step === 0;
 
 export const DaySchema = v.custom<string>((text) => typeof text === 'string' && isDay(text));
+export const MonthSchema = v.pipe(v.string(), v.check(isMonth));
 const HoursSchema = v.custom<number>((hours) => typeof hours === 'number' && isHours(hours));
 export const YearSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(LIMITS.lastYear));
 export const PesosSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));

@@ -2,11 +2,11 @@ import * as v from 'valibot';
 import { LAW } from '../../config/law';
 import { LIMITS } from '../../config/limits';
 import { lines, working } from '../../config/strings/es/working';
-import { isDay } from '../payroll/dates';
 import {
   DaySchema,
   DeductionsSchema,
   JobSchema,
+  MonthSchema,
   PercentageSchema,
   PesosSchema,
   TerminationSchema,
@@ -59,10 +59,7 @@ export const WithholdingCalcSchema = v.strictObject({
   months: v.pipe(
     v.array(
       v.strictObject({
-        month: v.pipe(
-          v.string(),
-          v.check((month) => isDay(`${month}-01`)),
-        ),
+        month: MonthSchema,
         taxable: PesosSchema,
         /** The user replaced the pre-filled amount. */
         typed: v.boolean(),

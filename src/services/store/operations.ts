@@ -21,7 +21,7 @@ import { entries } from './entries';
 import { profiles } from './profiles';
 import { selectWithholding } from './results';
 import { scenarios } from './scenarios';
-import { selectToday } from './selectors';
+import { selectProfile, selectToday } from './selectors';
 import { session } from './session';
 import { settings } from './settings';
 import type { Thunk } from './store';
@@ -67,7 +67,7 @@ export const deleteEntry = (profileId: string, entry: Entry): Thunk =>
 export const restoreEntry =
   (profileId: string, entry: Entry): Thunk =>
   async (dispatch, getState) => {
-    if (getState().userData.data.profiles.some(({ id }) => id === profileId)) {
+    if (selectProfile(getState(), profileId)) {
       await dispatch(saveEntry(profileId, entry, entry));
     }
   };

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { MONTH_DAYS, type Day, type Month } from '../payroll/dates';
-import { NO_DEDUCTIONS, type Deductions, type Timesheet, type Work } from '../payroll/model';
+import { NO_DEDUCTIONS, type Deductions, type Work } from '../payroll/model';
 import { figureNotices, percentageNotices, salaryNotices } from '../payroll/notices';
 import { entryLine, overtimeMonth, type OvertimeRow } from '../payroll/overtime';
 import { track } from '../payroll/parameters';
@@ -10,12 +10,17 @@ import { isPrimaMonth, questionsAt } from '../payroll/termination';
 import { cashSalaryLimit, unemploymentVerdict, type Checklist } from '../payroll/unemployment';
 import { prefilledPayments, procedure2, type Payments } from '../payroll/withholding';
 import type { Entry, Profile } from '../persistence/records';
-import { selectCalendar, selectParametersToday, selectToday, selectWithholdings } from './selectors';
+import {
+  profileArgument,
+  selectCalendar,
+  selectParametersToday,
+  selectTimesheet,
+  selectToday,
+  selectWithholdings,
+} from './selectors';
 import type { RootState } from './store';
 
 // How the screens reach the payroll rules: each selector gives one screen its figures and notices.
-
-const NO_ENTRIES: Timesheet<Entry> = {};
 
 /** Passes on the argument that follows the profile. */
 const argument =
@@ -24,11 +29,7 @@ const argument =
     value;
 
 const selectEmployment = createSelector(
-  [
-    (_state: RootState, profile: Profile) => profile,
-    (state: RootState, profile: Profile) => state.userData.data.entries[profile.id] ?? NO_ENTRIES,
-    selectCalendar,
-  ],
+  [profileArgument, selectTimesheet, selectCalendar],
   (job, timesheet, calendar) => ({ job, timesheet, calendar }),
 );
 

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Article } from '../content/schema';
 import { compareDates, monthOf, yearOf, type Day, type Month } from '../payroll/dates';
-import type { YearFigures } from '../payroll/model';
+import type { Timesheet, YearFigures } from '../payroll/model';
 import { sum } from '../payroll/money';
 import { createCalendar, type Parameters } from '../payroll/parameters';
 import { nearestYear, type ParameterYear } from '../payroll/parameterYear';
-import type { Entry, Profile, Scenario, Settings, UserData } from '../persistence/records';
+import type { Entry, Profile, Scenario, Settings, UserData, WithholdingCalc } from '../persistence/records';
 import { selectContent } from './content';
 import type { RootState } from './store';
 
@@ -50,7 +50,12 @@ const ownedBy = <T extends { profileId: string; createdAt: string }>(records: T[
     .filter(({ profileId }) => profileId === profile.id)
     .sort((a, b) => compareDates(a.createdAt, b.createdAt))
     .reverse();
-const profileArgument = (_state: RootState, profile: Profile): Profile => profile;
+export const profileArgument = (_state: RootState, profile: Profile): Profile => profile;
+
+const NO_ENTRIES: Timesheet<Entry> = {};
+
+export const selectTimesheet = (state: RootState, profile: Profile): Timesheet<Entry> =>
+  selectData(state).entries[profile.id] ?? NO_ENTRIES;
 
 /** Latest first. */
 export const selectScenarios = createSelector(
@@ -61,17 +66,13 @@ export const selectScenarios = createSelector(
 /** Latest first. */
 export const selectWithholdings = createSelector(
   [(state: RootState) => selectData(state).withholdings, profileArgument],
-  (calculations, profile) => ownedBy(calculations, profile),
+  ownedBy<WithholdingCalc>,
 );
 
 /** What deleting a job takes with it. */
 export const selectDependants = createSelector(
-  [
-    (state: RootState, profile: Profile) => selectData(state).entries[profile.id],
-    selectScenarios,
-    selectWithholdings,
-  ],
-  (timesheet = {}, scenarios, withholdings) => ({
+  [selectTimesheet, selectScenarios, selectWithholdings],
+  (timesheet, scenarios, withholdings) => ({
     entries: sum(Object.values(timesheet).map((month) => month.length)),
     scenarios: scenarios.length,
     withholdings: withholdings.length,

@@ -9,10 +9,10 @@ import type { EntryFields, Profile, UserData } from '../persistence/records';
 import { Problem } from '../problem';
 import { entries } from './entries';
 import { newRecord } from './operations';
-import { selectCalendar } from './selectors';
+import { selectCalendar, selectTimesheet } from './selectors';
 import { session } from './session';
 import type { Thunk } from './store';
-import { applyActions, overwrite, update } from './userData';
+import { applyActions, update } from './userData';
 
 // Moving the user's data into and out of files. A function that picks a file gives null if the user cancels.
 
@@ -41,12 +41,10 @@ export const importBackup =
     return report;
   };
 
-export const replaceUnreadableData = (backup: UserData): Thunk => overwrite(backup);
-
 export const exportCsv =
   (profile: Profile): Thunk =>
   async (_dispatch, getState) => {
-    const timesheet = getState().userData.data.entries[profile.id] ?? {};
+    const timesheet = selectTimesheet(getState(), profile);
     const calendar = selectCalendar(getState());
     const rows = Object.keys(timesheet)
       .sort()

@@ -78,4 +78,4 @@ export const commit = (...actions: UnknownAction[]): Thunk =>
   update((data) => applyActions(data, ...actions));
 
 /** Overwrites whatever is stored, readable or not. Only on the user's explicit word. */
-export const overwrite = (data: UserData): Thunk => write(() => data);
+export const replaceUnreadableData = (data: UserData): Thunk => write(() => data);
